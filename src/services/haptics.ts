@@ -1,0 +1,5 @@
+export type HapticKind = 'light' | 'selection' | 'success' | 'error';
+
+export interface HapticsService {
+	playHaptic(kind: HapticKind): void;
+}

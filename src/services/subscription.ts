@@ -1,0 +1,2 @@
+/** Removes the listener whose registration returned it. */
+export type Unsubscribe = () => void;

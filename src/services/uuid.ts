@@ -1,0 +1,4 @@
+export interface UuidService {
+	/** Returns a random version 4 UUID. */
+	createUuid(): string;
+}
