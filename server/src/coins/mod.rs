@@ -1,0 +1,11 @@
+//! Coin and Prime Coin balances.
+
+pub mod ledger;
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}

@@ -1,0 +1,66 @@
+//! Background jobs. Every process runs all of them, so a job must be safe to run concurrently.
+
+use std::str::FromStr;
+
+use apalis::prelude::*;
+use apalis_cron::{CronScheduler, Tick};
+use cron::Schedule;
+use futures_util::future::{BoxFuture, try_join_all};
+
+use crate::{auth, rate_limit, state::AppState};
+
+const EVERY_MINUTE: &str = "0 * * * * *";
+
+struct Job {
+    name: &'static str,
+    /// A cron expression with a seconds field.
+    schedule: &'static str,
+    run: fn(&AppState) -> BoxFuture<'_, anyhow::Result<()>>,
+}
+
+static JOBS: &[Job] = &[
+    Job {
+        name: "delete_expired_email_codes",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(auth::email_codes::delete_expired_email_codes(state)),
+    },
+    Job {
+        name: "delete_expired_sessions",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(auth::sessions::delete_expired_sessions(state)),
+    },
+    Job {
+        name: "delete_expired_rate_limits",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(rate_limit::delete_expired_rate_limits(state)),
+    },
+];
+
+/// Runs one apalis worker per job until `state.shutdown` is cancelled.
+pub async fn run_jobs(state: &AppState) -> anyhow::Result<()> {
+    try_join_all(JOBS.iter().map(|job| run_worker(job, state.clone()))).await?;
+    Ok(())
+}
+
+async fn run_worker(job: &'static Job, state: AppState) -> anyhow::Result<()> {
+    let shutdown = state.shutdown.clone();
+    WorkerBuilder::new(job.name)
+        .backend(CronScheduler::new(Schedule::from_str(job.schedule)?))
+        .concurrency(1)
+        .data(job)
+        .data(state)
+        .build(handle_tick)
+        .run_until(async move {
+            shutdown.cancelled().await;
+            Ok::<(), WorkerError>(())
+        })
+        .await?;
+    Ok(())
+}
+
+/// A failure is only logged: the rows stay due, and the next tick retries them.
+async fn handle_tick(_tick: Tick, job: Data<&'static Job>, state: Data<AppState>) {
+    if let Err(error) = (job.run)(&state).await {
+        tracing::error!(job = job.name, "job failed: {error:#}");
+    }
+}

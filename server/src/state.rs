@@ -1,0 +1,67 @@
+use std::{ops::Deref, sync::Arc};
+
+use anyhow::ensure;
+use object_store::ObjectStore;
+use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+
+use crate::{
+    auth::tokens::TokenCodec, clock::Clock, config::Config, keyed_hash::KeyedHasher, mail::Mailer,
+    text_filter::TextFilter,
+};
+
+const MIN_SECRET_BYTES: usize = 32;
+
+/// The external systems that the caller of `AppState::new` supplies.
+pub struct Dependencies {
+    pub pool: PgPool,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub upload_store: Arc<dyn ObjectStore>,
+}
+
+/// What handlers and jobs share. Cloning copies one pointer.
+#[derive(Clone)]
+pub struct AppState(Arc<SharedState>);
+
+pub struct SharedState {
+    pub config: Config,
+    pub pool: PgPool,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub upload_store: Arc<dyn ObjectStore>,
+    pub hasher: KeyedHasher,
+    pub token_codec: TokenCodec,
+    pub text_filter: TextFilter,
+    /// Cancelled when the process starts to shut down.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    pub fn new(config: Config, dependencies: Dependencies) -> anyhow::Result<Self> {
+        ensure!(
+            config.jwt_secret.len() >= MIN_SECRET_BYTES,
+            "JWT_SECRET must have at least {MIN_SECRET_BYTES} bytes"
+        );
+
+        Ok(Self(Arc::new(SharedState {
+            pool: dependencies.pool,
+            clock: dependencies.clock,
+            mailer: dependencies.mailer,
+            upload_store: dependencies.upload_store,
+            hasher: KeyedHasher::new(&config.jwt_secret),
+            token_codec: TokenCodec::new(&config.jwt_secret)?,
+            text_filter: TextFilter::load(config.text_filter_file.as_deref())?,
+            shutdown: CancellationToken::new(),
+            config,
+        })))
+    }
+}
+
+impl Deref for AppState {
+    type Target = SharedState;
+
+    fn deref(&self) -> &SharedState {
+        &self.0
+    }
+}

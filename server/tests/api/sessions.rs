@@ -1,0 +1,105 @@
+use axum_test::TestResponse;
+use chrono::TimeDelta;
+use hallnote_server::auth::{
+    schemas::SessionTokens,
+    sessions::{create_session, delete_expired_sessions},
+};
+use serde_json::json;
+use sqlx::PgPool;
+
+use crate::support::{MIGRATOR, ResponseExt, TestApp};
+
+async fn sign_in(app: &TestApp) -> SessionTokens {
+    let user = app.create_account().await;
+    create_session(&app.state, user.id).await.unwrap()
+}
+
+async fn send_refresh(app: &TestApp, refresh_token: &str) -> TestResponse {
+    let body = json!({ "refreshToken": refresh_token });
+    app.server.post("/auth/refresh").json(&body).await
+}
+
+async fn rotate_token(app: &TestApp, refresh_token: &str) -> String {
+    let tokens = send_refresh(app, refresh_token).await.expect_json();
+    tokens["refreshToken"].as_str().unwrap().to_owned()
+}
+
+async fn get_me(app: &TestApp, access_token: &str) -> TestResponse {
+    app.server
+        .get("/me")
+        .authorization_bearer(access_token)
+        .await
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn access_token_expires_after_15_minutes(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let tokens = sign_in(&app).await;
+
+    app.clock.advance_by(TimeDelta::minutes(15));
+
+    get_me(&app, &tokens.access_token)
+        .await
+        .assert_error(401, "unauthenticated");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn refresh_token_is_not_an_access_token(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let tokens = sign_in(&app).await;
+
+    get_me(&app, &tokens.refresh_token)
+        .await
+        .assert_error(401, "unauthenticated");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn consumed_refresh_token_works_while_its_successor_is_unused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let first_token = sign_in(&app).await.refresh_token;
+    rotate_token(&app, &first_token).await;
+
+    send_refresh(&app, &first_token).await.assert_status_ok();
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn reuse_after_the_successor_was_used_revokes_the_session(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let first_token = sign_in(&app).await.refresh_token;
+    let second_token = rotate_token(&app, &first_token).await;
+    let third_token = rotate_token(&app, &second_token).await;
+
+    send_refresh(&app, &first_token)
+        .await
+        .assert_error(401, "unauthenticated");
+
+    send_refresh(&app, &third_token)
+        .await
+        .assert_error(401, "unauthenticated");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn sign_out_invalidates_the_access_token(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let tokens = sign_in(&app).await;
+
+    let body = json!({ "refreshToken": tokens.refresh_token });
+    app.server.post("/auth/sign-out").json(&body).await;
+
+    get_me(&app, &tokens.access_token)
+        .await
+        .assert_error(401, "unauthenticated");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn job_deletes_only_expired_sessions(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    app.create_account().await;
+    app.clock.advance_by(TimeDelta::days(90));
+    let recent_user = app.create_account().await;
+
+    delete_expired_sessions(&app.state).await.unwrap();
+
+    assert_eq!(app.count_rows("sessions").await, 1);
+    recent_user.get("/me").await.assert_status_ok();
+}
