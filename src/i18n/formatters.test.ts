@@ -1,5 +1,5 @@
-import {createI18n} from '.';
-import {createFormatters, formatCountdown} from './formatters';
+import { createI18n } from '.';
+import { createFormatters, formatCountdown } from './formatters';
 
 const now = new Date('2027-03-12T15:42:00');
 const english = createFormatters('en', createI18n('en').t);

@@ -1,12 +1,12 @@
-import type {Locale} from 'date-fns';
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {differenceInMinutes} from 'date-fns/differenceInMinutes';
-import {format} from 'date-fns/format';
-import {enUS} from 'date-fns/locale/en-US';
-import {ko} from 'date-fns/locale/ko';
-import {parseISO} from 'date-fns/parseISO';
-import type {TFunction} from 'i18next';
-import type {Language} from '.';
+import type { Locale } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ko } from 'date-fns/locale/ko';
+import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
+import type { Language } from '.';
 
 /** A `Date`, an ISO 8601 timestamp, or an ISO date (read as a local calendar day). */
 export type DateInput = Date | string;
@@ -37,8 +37,20 @@ interface DateConventions {
 }
 
 const dateConventions: Record<Language, DateConventions> = {
-	en: {locale: enUS, date: 'MMM d', dateWithYear: 'MMM d, y', clockTime: 'h:mm a', dateTime: 'MMM d, h:mm a'},
-	ko: {locale: ko, date: 'M월 d일', dateWithYear: 'y년 M월 d일', clockTime: 'a h:mm', dateTime: 'M월 d일 a h:mm'},
+	en: {
+		locale: enUS,
+		date: 'MMM d',
+		dateWithYear: 'MMM d, y',
+		clockTime: 'h:mm a',
+		dateTime: 'MMM d, h:mm a',
+	},
+	ko: {
+		locale: ko,
+		date: 'M월 d일',
+		dateWithYear: 'y년 M월 d일',
+		clockTime: 'a h:mm',
+		dateTime: 'M월 d일 a h:mm',
+	},
 };
 
 function parseDate(input: DateInput): Date {
@@ -49,7 +61,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 	const conventions = dateConventions[language];
 
 	function formatPattern(input: DateInput, pattern: string): string {
-		return format(parseDate(input), pattern, {locale: conventions.locale});
+		return format(parseDate(input), pattern, { locale: conventions.locale });
 	}
 
 	function formatDate(input: DateInput, now = new Date()): string {
@@ -65,7 +77,9 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 		if (elapsedDays === 1) {
 			return t('time.yesterday');
 		}
-		return elapsedDays > 1 && elapsedDays < 7 ? formatPattern(input, 'EEEE') : formatDate(input, now);
+		return elapsedDays > 1 && elapsedDays < 7
+			? formatPattern(input, 'EEEE')
+			: formatDate(input, now);
 	}
 
 	function formatDaysUntil(input: DateInput, now = new Date()): string {
@@ -73,7 +87,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 		if (days <= 0) {
 			return formatDay(input, now);
 		}
-		return days === 1 ? t('time.tomorrow') : t('time.inDays', {days});
+		return days === 1 ? t('time.tomorrow') : t('time.inDays', { days });
 	}
 
 	function formatRelativeTime(input: DateInput, now = new Date()): string {
@@ -82,10 +96,10 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 			return t('time.justNow');
 		}
 		if (minutes < 60) {
-			return t('time.minutesAgo', {minutes});
+			return t('time.minutesAgo', { minutes });
 		}
 		const hours = Math.floor(minutes / 60);
-		return hours < 24 ? t('time.hoursAgo', {hours}) : formatDay(input, now);
+		return hours < 24 ? t('time.hoursAgo', { hours }) : formatDay(input, now);
 	}
 
 	return {
@@ -94,8 +108,8 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 		formatDaysUntil,
 		formatDate,
 		formatPattern,
-		formatClockTime: input => formatPattern(input, conventions.clockTime),
-		formatDateTime: input => formatPattern(input, conventions.dateTime),
+		formatClockTime: (input) => formatPattern(input, conventions.clockTime),
+		formatDateTime: (input) => formatPattern(input, conventions.dateTime),
 	};
 }
 

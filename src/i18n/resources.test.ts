@@ -1,6 +1,6 @@
-import {createI18n} from '.';
-import {en} from './en';
-import {ko} from './ko';
+import { createI18n, selectLanguage } from '.';
+import { en } from './en';
+import { ko } from './ko';
 
 function listEntries(resource, prefix = '') {
 	return Object.entries(resource).flatMap(([key, value]) =>
@@ -12,7 +12,7 @@ function listEntries(resource, prefix = '') {
 function listRequiredKeys(resource) {
 	return listEntries(resource)
 		.map(([key]) => key)
-		.filter(key => !key.endsWith('_one'))
+		.filter((key) => !key.endsWith('_one'))
 		.sort();
 }
 
@@ -21,7 +21,7 @@ test('English and Korean have the same keys', () => {
 });
 
 test('no translation is blank', () => {
-	expect(listEntries({en, ko}).filter(([, text]) => text.trim() === '')).toEqual([]);
+	expect(listEntries({ en, ko }).filter(([, text]) => text.trim() === '')).toEqual([]);
 });
 
 test.each([
@@ -29,11 +29,19 @@ test.each([
 	['en', 5, '5 coins'],
 	['ko', 1, '1코인'],
 ])('%s selects the plural form for count %d', (language, count, expected) => {
-	expect(createI18n(language).t('coinCount', {count})).toBe(expected);
+	expect(createI18n(language).t('coinCount', { count })).toBe(expected);
 });
 
 test('interpolated user text stays text', () => {
 	const label = '<b> & $t(appName)';
 
-	expect(createI18n('en').t('labelWithNewCount', {label, newCount: 2})).toBe(`${label}, 2 new`);
+	expect(createI18n('en').t('labelWithNewCount', { label, newCount: 2 })).toBe(`${label}, 2 new`);
+});
+
+test.each([
+	[['ko-KR', 'en-US'], 'ko'],
+	[['ja-JP', 'ko'], 'ko'],
+	[['kok-IN'], 'en'],
+])('selectLanguage resolves %j to %s', (languageTags, expected) => {
+	expect(selectLanguage(languageTags)).toBe(expected);
 });

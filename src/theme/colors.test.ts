@@ -1,9 +1,9 @@
-import {avatarColors, darkColors, gradients, lightColors, tones} from './colors';
+import { avatarColors, darkColors, gradients, lightColors, tones } from './colors';
 
 const MIN_CONTRAST_RATIO = 4.5;
 
 function getRelativeLuminance(hexColor) {
-	const [red, green, blue] = [1, 3, 5].map(offset => {
+	const [red, green, blue] = [1, 3, 5].map((offset) => {
 		const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
 		return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
 	});
@@ -15,13 +15,13 @@ function getContrastRatio(...hexColors) {
 	return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const pageTextColors = ['text', ...Object.values(tones).map(tone => tone.text)];
+const pageTextColors = ['text', ...Object.values(tones).map((tone) => tone.text)];
 const textPairs = [
-	...pageTextColors.flatMap(text => [
+	...pageTextColors.flatMap((text) => [
 		[text, 'background'],
 		[text, 'card'],
 	]),
-	...Object.values(tones).flatMap(({text, surface}) => [
+	...Object.values(tones).flatMap(({ text, surface }) => [
 		[text, surface],
 		['text', surface],
 	]),
@@ -43,14 +43,16 @@ describe.each([
 	['dark', darkColors],
 ])('%s theme', (_themeName, colors) => {
 	test.each(textPairs)('%s on %s reaches 4.5:1', (text, surface) => {
-		expect(getContrastRatio(colors[text], colors[surface])).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+		expect(getContrastRatio(colors[text], colors[surface])).toBeGreaterThanOrEqual(
+			MIN_CONTRAST_RATIO,
+		);
 	});
 });
 
-test.each(Object.values(gradients).flat())('white on gradient stop %s reaches 4.5:1', stop => {
+test.each(Object.values(gradients).flat())('white on gradient stop %s reaches 4.5:1', (stop) => {
 	expect(getContrastRatio(lightColors.onPrimary, stop)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
 });
 
-test.each(avatarColors)('avatar initial $text on $surface reaches 4.5:1', ({text, surface}) => {
+test.each(avatarColors)('avatar initial $text on $surface reaches 4.5:1', ({ text, surface }) => {
 	expect(getContrastRatio(text, surface)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
 });

@@ -26,6 +26,7 @@ export const lightColors = {
 	supportingText: '#586072',
 	border: '#E1E5ED',
 	inputSurface: '#ECEFF5',
+	controlTrack: '#B9C0CE',
 	successText: '#0B7A4B',
 	successSurface: '#E0F5EA',
 	warningText: '#8A5300',
@@ -48,6 +49,7 @@ export const darkColors: Colors = {
 	supportingText: '#A0A8B8',
 	border: '#2C313D',
 	inputSurface: '#262B36',
+	controlTrack: '#4A5162',
 	successText: '#5BD69B',
 	successSurface: '#12301F',
 	warningText: '#FFC861',
@@ -64,11 +66,11 @@ export interface ColorPair {
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'error';
 
 export const tones: Record<Tone, ColorPair> = {
-	neutral: {text: 'supportingText', surface: 'inputSurface'},
-	info: {text: 'accentText', surface: 'accentSurface'},
-	success: {text: 'successText', surface: 'successSurface'},
-	warning: {text: 'warningText', surface: 'warningSurface'},
-	error: {text: 'errorText', surface: 'errorSurface'},
+	neutral: { text: 'supportingText', surface: 'inputSurface' },
+	info: { text: 'accentText', surface: 'accentSurface' },
+	success: { text: 'successText', surface: 'successSurface' },
+	warning: { text: 'warningText', surface: 'warningSurface' },
+	error: { text: 'errorText', surface: 'errorSurface' },
 };
 
 export const cardColors = ['rose', 'violet', 'blue', 'teal', 'orange'] as const;
@@ -86,10 +88,10 @@ export const gradients: Record<GradientName, readonly [string, string]> = {
 };
 
 export const avatarColors = [
-	{text: '#A8123A', surface: '#FFDFE6'},
-	{text: '#124BB5', surface: '#DCEAFF'},
-	{text: '#0A6640', surface: '#D9F4E5'},
-	{text: '#7D4B00', surface: '#FFEBC7'},
-	{text: '#5A24BF', surface: '#EADFFF'},
-	{text: '#075F70', surface: '#D3F2F7'},
+	{ text: '#A8123A', surface: '#FFDFE6' },
+	{ text: '#124BB5', surface: '#DCEAFF' },
+	{ text: '#0A6640', surface: '#D9F4E5' },
+	{ text: '#7D4B00', surface: '#FFEBC7' },
+	{ text: '#5A24BF', surface: '#EADFFF' },
+	{ text: '#075F70', surface: '#D3F2F7' },
 ] as const;

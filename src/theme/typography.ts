@@ -1,4 +1,4 @@
-import type {TextStyle} from 'react-native';
+import type { TextStyle } from 'react-native';
 
 /** Each weight is its own family: Android resolves an asset font by file name, not by `fontWeight`. */
 export const fontFamilies = {
@@ -7,19 +7,19 @@ export const fontFamilies = {
 	extraBold: 'Pretendard-ExtraBold',
 } as const;
 
-const {regular, semiBold, extraBold} = fontFamilies;
+const { regular, semiBold, extraBold } = fontFamilies;
 
 export const typography = {
-	display: {fontFamily: extraBold, fontSize: 40, lineHeight: 48, letterSpacing: -0.6},
-	headline: {fontFamily: extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.3},
-	title: {fontFamily: extraBold, fontSize: 24, lineHeight: 32, letterSpacing: -0.2},
-	heading: {fontFamily: semiBold, fontSize: 20, lineHeight: 28},
-	body: {fontFamily: regular, fontSize: 16, lineHeight: 24},
-	bodyStrong: {fontFamily: semiBold, fontSize: 16, lineHeight: 24},
-	small: {fontFamily: regular, fontSize: 14, lineHeight: 20},
-	smallStrong: {fontFamily: semiBold, fontSize: 14, lineHeight: 20},
-	caption: {fontFamily: regular, fontSize: 12, lineHeight: 16},
-	captionStrong: {fontFamily: semiBold, fontSize: 12, lineHeight: 16},
+	display: { fontFamily: extraBold, fontSize: 40, lineHeight: 48, letterSpacing: -0.6 },
+	headline: { fontFamily: extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
+	title: { fontFamily: extraBold, fontSize: 24, lineHeight: 32, letterSpacing: -0.2 },
+	heading: { fontFamily: semiBold, fontSize: 20, lineHeight: 28 },
+	body: { fontFamily: regular, fontSize: 16, lineHeight: 24 },
+	bodyStrong: { fontFamily: semiBold, fontSize: 16, lineHeight: 24 },
+	small: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
+	smallStrong: { fontFamily: semiBold, fontSize: 14, lineHeight: 20 },
+	caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
+	captionStrong: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

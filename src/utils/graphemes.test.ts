@@ -1,4 +1,4 @@
-import {createTextSchema, getFirstGrapheme, getTextLength} from './graphemes';
+import { createTextSchema, getFirstGrapheme, getTextLength } from './graphemes';
 
 test.each([
 	['a joined emoji', '👩‍👩‍👧‍👦', 1],
@@ -20,5 +20,5 @@ test.each([
 	['🇰🇷🇰🇷🇰🇷a', false],
 	[' a ', false],
 ])('a schema of 2 to 3 graphemes validates "%s" as %s', (text, expected) => {
-	expect(createTextSchema({min: 2, max: 3}).isValidSync(text)).toBe(expected);
+	expect(createTextSchema({ min: 2, max: 3 }).isValidSync(text)).toBe(expected);
 });

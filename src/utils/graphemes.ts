@@ -1,5 +1,5 @@
-import {countGraphemes, splitGraphemes} from 'unicode-segmenter/grapheme';
-import {string, type StringSchema} from 'yup';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { string, type StringSchema } from 'yup';
 
 export interface LengthLimits {
 	min: number;
@@ -17,16 +17,19 @@ export function getFirstGrapheme(text: string): string {
 }
 
 /** A yup schema for trimmed text of `min` to `max` grapheme clusters, inclusive. */
-export function createTextSchema({min, max}: LengthLimits, message?: string): StringSchema<string> {
+export function createTextSchema(
+	{ min, max }: LengthLimits,
+	message?: string,
+): StringSchema<string> {
 	return string()
 		.defined()
 		.trim()
 		.test({
 			name: 'graphemeLength',
 			message,
-			params: {min, max},
+			params: { min, max },
 			skipAbsent: true,
-			test: text => {
+			test: (text) => {
 				const length = getTextLength(text);
 				return length >= min && length <= max;
 			},

@@ -17,6 +17,7 @@ export const common = {
 	retry: 'Try again',
 	save: 'Save',
 	select: 'Choose',
+	signOut: 'Sign out',
 	coinCount_one: '{{count}} coin',
 	coinCount_other: '{{count}} coins',
 	labelWithNewCount: '{{label}}, {{newCount}} new',

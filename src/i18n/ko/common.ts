@@ -17,6 +17,7 @@ export const common = {
 	retry: '다시 시도',
 	save: '저장',
 	select: '선택',
+	signOut: '로그아웃',
 	coinCount_one: '{{count}}코인',
 	coinCount_other: '{{count}}코인',
 	labelWithNewCount: '{{label}}, 새 항목 {{newCount}}개',

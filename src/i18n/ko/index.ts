@@ -1,19 +1,19 @@
-import {ask} from './ask';
-import {auth} from './auth';
-import {board} from './board';
-import {chat} from './chat';
-import {common} from './common';
-import {errors} from './errors';
-import {friends} from './friends';
-import {inbox} from './inbox';
-import {moderation} from './moderation';
-import {notifications} from './notifications';
-import {onboarding} from './onboarding';
-import {safety} from './safety';
-import {settings} from './settings';
-import {share} from './share';
-import {store} from './store';
-import {vote} from './vote';
+import { ask } from './ask';
+import { auth } from './auth';
+import { board } from './board';
+import { chat } from './chat';
+import { common } from './common';
+import { errors } from './errors';
+import { friends } from './friends';
+import { inbox } from './inbox';
+import { moderation } from './moderation';
+import { notifications } from './notifications';
+import { onboarding } from './onboarding';
+import { safety } from './safety';
+import { settings } from './settings';
+import { share } from './share';
+import { store } from './store';
+import { vote } from './vote';
 
 export const ko = {
 	ask,
