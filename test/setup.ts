@@ -1,1 +1,34 @@
-import 'intl-pluralrules';
+import { format } from 'node:util';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native/pure';
+import { runTeardowns } from './teardown';
+
+// React Native loads its modules lazily, so the first test of a file also compiles them.
+jest.setTimeout(120_000);
+configure({ asyncUtilTimeout: 10_000 });
+
+// The query cache's garbage collection timers last for days and would keep Jest running.
+timeoutManager.setTimeoutProvider({
+	setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+	clearTimeout: (timer) => clearTimeout(timer),
+	setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+	clearInterval: (timer) => clearInterval(timer),
+});
+
+// A test that expects an error log overrides this with `jest.spyOn(console, 'error')`.
+const loggedErrors: string[] = [];
+
+beforeEach(() => {
+	jest.spyOn(console, 'error').mockImplementation((...values) => {
+		loggedErrors.push(format(...values));
+	});
+});
+
+afterEach(() => {
+	cleanup();
+	runTeardowns();
+	onlineManager.setOnline(true);
+	if (loggedErrors.length > 0) {
+		throw new Error(`The test called console.error:\n${loggedErrors.splice(0).join('\n\n')}`);
+	}
+});

@@ -1,1 +1,65 @@
-export const errors = {};
+import type { ConnectionFailure, ErrorCode } from '../../api/errors';
+
+const connection: Record<ConnectionFailure, string> = {
+	offline: 'This needs a connection. Try again when you’re back online.',
+	unreachable: 'We can’t reach Hallnote. Check your connection and try again.',
+	timeout: 'That took too long. Check your connection and try again.',
+};
+
+const codes: Record<ErrorCode, string> = {
+	account_deleting: 'This account is being deleted, so it can’t be used.',
+	already_answered: 'You’ve already answered this Ask.',
+	already_decided: 'A moderator has already decided this one.',
+	already_reported: 'You’ve already reported this.',
+	already_verified: 'Your school is already verified.',
+	anonymous_posts_disabled: 'Your school’s board is nickname-only. Turn off Anonymous to post.',
+	body_too_large: 'That’s too big to send.',
+	code_expired: 'That code no longer works. Ask for a new one.',
+	duplicate_vote: 'You’ve already voted on this one.',
+	email_unavailable: 'We couldn’t send the email. Try again in a moment.',
+	forbidden: 'Your account can’t do that.',
+	hint_unavailable: 'That hint isn’t available. You weren’t charged.',
+	incorrect_code: 'That code isn’t right. Check the email and try again.',
+	interest_already_sent: 'You’ve already shown interest in them in the last 7 days.',
+	internal: 'Something went wrong on our side. Try again in a moment.',
+	invalid_characters: 'Some of those characters can’t be used. Try typing it again.',
+	invalid_email: 'That doesn’t look like an email address.',
+	invalid_passkey: 'That passkey didn’t work. Try again, or use your email.',
+	invalid_receipt: 'We couldn’t confirm that purchase.',
+	invalid_request: 'Something there doesn’t look right. Check it and try again.',
+	location_check_unavailable: 'The location check isn’t available. Use your student ID instead.',
+	method_not_allowed: 'Update Hallnote to do that.',
+	nickname_taken: 'Someone at your school already has that nickname.',
+	not_enough_coins: 'Not enough coins',
+	not_enough_prime_coins: 'Not enough Prime Coins',
+	not_found: 'This isn’t available anymore.',
+	not_friends: 'You can only do that with friends.',
+	not_verified: 'Verify your school first.',
+	photo_store_unavailable: 'Photos aren’t working right now. Try again in a moment.',
+	photo_too_large: 'That photo is too big. Choose one under 10 MB.',
+	poll_expired: 'That poll has changed. Try the new one.',
+	prime_required: 'You need Prime for that.',
+	profile_required: 'Finish your profile first.',
+	rate_limited: 'That’s too many tries for now. Come back a little later.',
+	round_locked: 'You’ve finished this round. The next one opens soon.',
+	rules_not_accepted: 'Confirm your age and accept the community rules first.',
+	service_unavailable: 'Hallnote is busy right now. Try again in a moment.',
+	suspended: 'While you’re suspended you can read, but not post, vote or chat.',
+	text_blocked: 'That has words we don’t allow. Try saying it more kindly.',
+	text_too_long: 'That’s too long. Try a shorter version.',
+	text_too_short: 'That’s too short. Add a little more.',
+	too_far_from_school: 'You need to be within 500 m of your school.',
+	unauthenticated: 'You’ve been signed out. Sign in again to continue.',
+	unsupported_photo: 'We can’t use that file. Choose a JPEG or PNG photo.',
+	upload_unavailable: 'That photo has expired. Remove it and add it again.',
+};
+
+export const errors = {
+	unknown: 'Something went wrong. Please try again.',
+	startup: {
+		title: 'Hallnote couldn’t start',
+		message: 'Check that your phone has some free storage, then try again.',
+	},
+	connection,
+	codes,
+};

@@ -1,1 +1,65 @@
-export const errors = {};
+import type { ConnectionFailure, ErrorCode } from '../../api/errors';
+
+const connection: Record<ConnectionFailure, string> = {
+	offline: '인터넷 연결이 필요해요. 연결되면 다시 시도해 주세요.',
+	unreachable: 'Hallnote에 연결할 수 없어요. 인터넷을 확인하고 다시 시도해 주세요.',
+	timeout: '응답이 너무 늦어요. 인터넷을 확인하고 다시 시도해 주세요.',
+};
+
+const codes: Record<ErrorCode, string> = {
+	account_deleting: '삭제 중인 계정이라 사용할 수 없어요.',
+	already_answered: '이미 답변한 질문이에요.',
+	already_decided: '운영자가 이미 처리했어요.',
+	already_reported: '이미 신고했어요.',
+	already_verified: '이미 학교 인증을 마쳤어요.',
+	anonymous_posts_disabled: '우리 학교 게시판은 닉네임으로만 쓸 수 있어요. 익명을 꺼 주세요.',
+	body_too_large: '용량이 너무 커서 보낼 수 없어요.',
+	code_expired: '만료된 코드예요. 새 코드를 받아 주세요.',
+	duplicate_vote: '이미 투표한 질문이에요.',
+	email_unavailable: '이메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
+	forbidden: '이 계정으로는 할 수 없어요.',
+	hint_unavailable: '볼 수 없는 힌트예요. 코인은 차감되지 않았어요.',
+	incorrect_code: '코드가 맞지 않아요. 이메일을 다시 확인해 주세요.',
+	interest_already_sent: '최근 7일 안에 이미 관심을 보냈어요.',
+	internal: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+	invalid_characters: '쓸 수 없는 문자가 있어요. 다시 입력해 주세요.',
+	invalid_email: '이메일 주소를 다시 확인해 주세요.',
+	invalid_passkey: '패스키를 확인하지 못했어요. 다시 시도하거나 이메일을 사용해 주세요.',
+	invalid_receipt: '구매 내역을 확인하지 못했어요.',
+	invalid_request: '입력한 내용을 확인하고 다시 시도해 주세요.',
+	location_check_unavailable: '위치 인증을 사용할 수 없어요. 학생증으로 인증해 주세요.',
+	method_not_allowed: 'Hallnote를 업데이트해 주세요.',
+	nickname_taken: '우리 학교에서 이미 쓰고 있는 닉네임이에요.',
+	not_enough_coins: '코인이 부족해요',
+	not_enough_prime_coins: '프라임 코인이 부족해요',
+	not_found: '더 이상 볼 수 없어요.',
+	not_friends: '친구끼리만 할 수 있어요.',
+	not_verified: '먼저 학교를 인증해 주세요.',
+	photo_store_unavailable: '지금은 사진을 처리할 수 없어요. 잠시 후 다시 시도해 주세요.',
+	photo_too_large: '사진이 너무 커요. 10MB 이하의 사진을 골라 주세요.',
+	poll_expired: '투표가 바뀌었어요. 새 투표에 참여해 주세요.',
+	prime_required: '프라임 회원만 할 수 있어요.',
+	profile_required: '먼저 프로필을 완성해 주세요.',
+	rate_limited: '너무 많이 시도했어요. 나중에 다시 해 주세요.',
+	round_locked: '이번 라운드를 마쳤어요. 곧 다음 라운드가 열려요.',
+	rules_not_accepted: '먼저 나이를 확인하고 커뮤니티 규칙에 동의해 주세요.',
+	service_unavailable: '지금은 접속이 원활하지 않아요. 잠시 후 다시 시도해 주세요.',
+	suspended: '이용 정지 중에는 읽기만 할 수 있고 글쓰기, 투표, 채팅은 할 수 없어요.',
+	text_blocked: '쓸 수 없는 표현이 있어요. 조금 더 다정하게 말해 볼까요?',
+	text_too_long: '너무 길어요. 조금 줄여 주세요.',
+	text_too_short: '너무 짧아요. 조금 더 써 주세요.',
+	too_far_from_school: '학교에서 500m 안에 있어야 해요.',
+	unauthenticated: '로그아웃되었어요. 다시 로그인해 주세요.',
+	unsupported_photo: '사용할 수 없는 파일이에요. JPEG나 PNG 사진을 골라 주세요.',
+	upload_unavailable: '사진이 만료되었어요. 지우고 다시 추가해 주세요.',
+};
+
+export const errors = {
+	unknown: '문제가 생겼어요. 다시 시도해 주세요.',
+	startup: {
+		title: 'Hallnote를 시작하지 못했어요',
+		message: '휴대폰에 저장 공간이 남아 있는지 확인하고 다시 시도해 주세요.',
+	},
+	connection,
+	codes,
+};

@@ -1,0 +1,45 @@
+import { createApiClient, readData } from './api/client';
+import { createQueryClient } from './api/queryClient';
+import { TokenManager } from './api/TokenManager';
+import { createUploadClient } from './api/uploads';
+import type { AppConfig } from './config';
+import type { Services } from './services';
+import { migrateDatabase } from './storage/database';
+import { loadPreferences, type Preferences } from './storage/preferences';
+import { persistQueryCache } from './storage/queryCache';
+import { type AppStore, createAppStore, type ThunkDependencies } from './store';
+import { selectIsSignedIn } from './store/sessionSlice';
+import { clearSession, restoreSession } from './store/sessionThunks';
+
+/** The objects that live as long as the app does. */
+export interface AppRuntime extends ThunkDependencies {
+	store: AppStore;
+	initialPreferences: Preferences;
+}
+
+/** Creates the clients and the store, and fills them from the device. It sends no request. */
+export async function startRuntime(services: Services, { apiUrl }: AppConfig): Promise<AppRuntime> {
+	const { database, fetch, tokenStorage } = services;
+	const unauthorizedApi = createApiClient({ apiUrl, fetch });
+	const tokenManager = new TokenManager({
+		tokenStorage,
+		exchangeRefreshToken: (refreshToken) =>
+			readData(unauthorizedApi.POST('/auth/refresh', { body: { refreshToken } })),
+		onSessionExpired: (): void => void store.dispatch(clearSession()),
+	});
+	const dependencies: ThunkDependencies = {
+		services,
+		tokenManager,
+		api: createApiClient({ apiUrl, fetch, tokenManager }),
+		...createUploadClient(apiUrl, services, tokenManager),
+		queryClient: createQueryClient(),
+	};
+	const store = createAppStore(dependencies);
+
+	await migrateDatabase(database);
+	const initialPreferences = await loadPreferences(database);
+	await store.dispatch(restoreSession());
+	persistQueryCache(database, dependencies.queryClient, () => selectIsSignedIn(store.getState()));
+
+	return { ...dependencies, store, initialPreferences };
+}

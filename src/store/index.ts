@@ -1,0 +1,38 @@
+import {
+	combineSlices,
+	configureStore,
+	type Store,
+	type ThunkAction,
+	type ThunkDispatch,
+	type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { QueryClient } from '@tanstack/react-query';
+import type { ApiClients } from '../api/ApiContext';
+import type { Services } from '../services';
+import { sessionSlice } from './sessionSlice';
+
+/** The third argument of every thunk. */
+export interface ThunkDependencies extends ApiClients {
+	services: Services;
+	queryClient: QueryClient;
+}
+
+const rootReducer = combineSlices(sessionSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+	Result,
+	RootState,
+	ThunkDependencies,
+	UnknownAction
+>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createAppStore(dependencies: ThunkDependencies): AppStore {
+	return configureStore({
+		reducer: rootReducer,
+		middleware: (getDefaultMiddleware) =>
+			getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+	});
+}
