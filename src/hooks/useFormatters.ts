@@ -1,10 +1,10 @@
-import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {createFormatters, type Formatters} from '../i18n/formatters';
-import {useLanguage} from './useLanguage';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createFormatters, type Formatters } from '../i18n/formatters';
+import { useLanguage } from './useLanguage';
 
 export function useFormatters(): Formatters {
-	const {t} = useTranslation();
+	const { t } = useTranslation();
 	const language = useLanguage();
 	return useMemo(() => createFormatters(language, t), [language, t]);
 }

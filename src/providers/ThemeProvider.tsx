@@ -1,7 +1,7 @@
-import {ThemeProvider as NavigationThemeProvider} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
-import {useColorScheme} from 'react-native';
-import {darkTheme, lightTheme} from '../theme';
+import { ThemeProvider as NavigationThemeProvider } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { darkTheme, lightTheme } from '../theme';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
@@ -10,7 +10,7 @@ interface ThemeProviderProps {
 	children: ReactNode;
 }
 
-export function ThemeProvider({appearance, children}: ThemeProviderProps): ReactElement {
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
 	const systemScheme = useColorScheme();
 	const scheme = appearance === 'system' ? systemScheme : appearance;
 

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type CardColor, spacing } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Headline } from './Headline';
+import { NoteIllustration } from './NoteIllustration';
+
+interface EmptyStateProps {
+	emoji: string;
+	color?: CardColor;
+	title: string;
+	message?: string;
+	action?: ButtonProps;
+	children?: ReactNode;
+}
+
+export function EmptyState({
+	emoji,
+	color,
+	title,
+	message,
+	action,
+	children,
+}: EmptyStateProps): ReactElement {
+	return (
+		<View style={styles.container}>
+			<NoteIllustration emoji={emoji} color={color} />
+			<Headline title={title} message={message} />
+			{action && <Button style={styles.action} {...action} />}
+			{children}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: {
+		flexGrow: 1,
+		justifyContent: 'center',
+		gap: spacing.lg,
+		paddingVertical: spacing.xl,
+		paddingHorizontal: spacing.lg,
+	},
+	action: { alignSelf: 'center', minWidth: 200, maxWidth: '100%' },
+});

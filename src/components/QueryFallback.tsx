@@ -1,0 +1,33 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+
+interface QueryFallbackProps {
+	query: Pick<UseQueryResult<unknown, unknown>, 'error' | 'isError' | 'refetch'>;
+	skeleton: ReactElement;
+}
+
+/** What a query without data shows: the offline state, its error, or the skeleton. */
+export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactElement {
+	const { t } = useTranslation();
+	const isOnline = useIsOnline();
+
+	if (!isOnline) {
+		return (
+			<EmptyState
+				emoji="📡"
+				color="teal"
+				title={t('offline.stateTitle')}
+				message={t('offline.stateMessage')}
+			/>
+		);
+	}
+	return query.isError ? (
+		<ErrorState error={query.error} onRetry={() => query.refetch()} />
+	) : (
+		skeleton
+	);
+}

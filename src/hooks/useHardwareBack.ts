@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Takes Android's back press away from the navigator while the component is mounted. */
+export function useHardwareBack(onBack: () => void): void {
+	useEffect(() => {
+		if (Platform.OS !== 'android') {
+			return;
+		}
+		const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+			onBack();
+			return true;
+		});
+		return () => subscription.remove();
+	}, [onBack]);
+}

@@ -1,0 +1,6 @@
+export type FriendsParamList = {
+	Friends: undefined;
+	Invite: { inviteCode: string };
+};
+
+export const friendsScreens = <></>;

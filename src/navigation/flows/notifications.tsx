@@ -1,0 +1,5 @@
+export type NotificationsParamList = {
+	Notifications: undefined;
+};
+
+export const notificationsScreens = <></>;

@@ -1,0 +1,14 @@
+export type SafetyParamList = {
+	Report: {
+		targetType: 'post' | 'comment' | 'ask' | 'answer' | 'message' | 'user';
+		targetId: string;
+		/** Present for named content only; the sheet then offers to block. */
+		author?: { id: string; nickname: string };
+	};
+	BlockedUsers: undefined;
+	Muted: undefined;
+	Help: undefined;
+	Anonymity: undefined;
+};
+
+export const safetyScreens = <></>;

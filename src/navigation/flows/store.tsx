@@ -1,0 +1,6 @@
+export type StoreParamList = {
+	Store: undefined;
+	CoinHistory: undefined;
+};
+
+export const storeScreens = <></>;

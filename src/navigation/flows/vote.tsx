@@ -1,0 +1,8 @@
+import { BlankTabScreen } from '../BlankScreens';
+import { Stack } from '../Stack';
+
+export type VoteParamList = {
+	Vote: undefined;
+};
+
+export const voteTabScreens = <Stack.Screen name="Vote" component={BlankTabScreen} />;
