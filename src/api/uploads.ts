@@ -5,7 +5,7 @@ import { sendRequest } from './transport';
 import type { Schemas } from './types';
 
 /** Requests attach an upload by its `path`. */
-export type UploadedPhoto = Schemas['Photo'];
+export type UploadedPhoto = { path: string; url: string; thumbnailUrl: string };
 
 /** The response body of each path that accepts a multipart body. */
 interface MultipartResponses {
@@ -50,6 +50,6 @@ export function createUploadClient(
 	return {
 		postMultipart,
 		uploadPhoto: async (photo, options) =>
-			postMultipart('/uploads', await photos.createFormData('photo', photo), options),
+			postMultipart('/uploads', await photos.createFormData('file', photo), options),
 	};
 }

@@ -9,6 +9,7 @@ import { inbox } from './inbox';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
+import { photos } from './photos';
 import { safety } from './safety';
 import { settings } from './settings';
 import { share } from './share';
@@ -27,6 +28,7 @@ export const en = {
 	moderation,
 	notifications,
 	onboarding,
+	photos,
 	safety,
 	settings,
 	share,
