@@ -3,6 +3,8 @@ import { defineConfig } from 'vite';
 
 // Libraries ship their browser code in `.web.*` files. The app has none.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+// The icon library requires this optional package only for fonts that load at run time.
+const external = ['expo-font'];
 
 export default defineConfig({
 	root: import.meta.dirname,
@@ -15,7 +17,7 @@ export default defineConfig({
 		extensions,
 	},
 	server: { fs: { deny: ['.env', '**/.data/**', '**/.git/**'] } },
-	optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+	optimizeDeps: { rolldownOptions: { external, resolve: { extensions } } },
 	// Only the Playwright suites build the preview, and they load it from the same machine.
-	build: { minify: false, reportCompressedSize: false, chunkSizeWarningLimit: Infinity },
+	build: { minify: false, reportCompressedSize: false, rolldownOptions: { external } },
 });
