@@ -4,6 +4,7 @@ use crate::{
     config::Config,
     database::{DatabaseConfig, run_migrations},
     openapi::build_openapi,
+    schools::import::{ImportSchoolsArguments, run_import_command},
     serve::run_server,
     text_filter::command::{CheckTextArguments, check_text},
 };
@@ -29,6 +30,8 @@ enum Command {
     Migrate(DatabaseConfig),
     /// Print the OpenAPI document
     PrintOpenapi,
+    /// Add or update the middle and high schools of a CSV file
+    ImportSchools(ImportSchoolsArguments),
     /// Print `blocked` or `allowed` for each line of standard input
     CheckText(CheckTextArguments),
 }
@@ -44,6 +47,7 @@ impl Cli {
                 println!("{}", build_openapi().to_pretty_json()?);
                 Ok(())
             }
+            Command::ImportSchools(arguments) => run_import_command(arguments).await,
             Command::CheckText(arguments) => check_text(arguments),
         }
     }

@@ -2,13 +2,14 @@
 
 use axum::{
     extract::{
-        FromRequest, FromRequestParts,
+        FromRequest, FromRequestParts, Request,
+        multipart::{MultipartError, MultipartRejection},
         rejection::{JsonRejection, PathRejection, QueryRejection},
     },
-    http::StatusCode,
+    http::{StatusCode, header::CONTENT_TYPE},
     response::{IntoResponse, Response},
 };
-use serde::Serialize;
+use serde::{Serialize, de::DeserializeOwned};
 
 use crate::error::{ApiError, ErrorCode};
 
@@ -29,6 +30,55 @@ pub struct Path<T>(pub T);
 #[derive(FromRequestParts)]
 #[from_request(via(axum::extract::Query), rejection(ApiError))]
 pub struct Query<T>(pub T);
+
+pub struct Multipart(pub axum::extract::Multipart);
+
+impl<S: Send + Sync> FromRequest<S> for Multipart {
+    type Rejection = ApiError;
+
+    async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
+        Ok(Self(
+            axum::extract::Multipart::from_request(request, state).await?,
+        ))
+    }
+}
+
+/// A body in either format, selected by `Content-Type`.
+pub enum JsonOrMultipart<T> {
+    Json(T),
+    Multipart(Multipart),
+}
+
+impl<S: Send + Sync, T: DeserializeOwned> FromRequest<S> for JsonOrMultipart<T> {
+    type Rejection = ApiError;
+
+    async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
+        let content_type = request.headers().get(CONTENT_TYPE);
+        if content_type.is_some_and(|value| value.as_bytes().starts_with(b"multipart/")) {
+            return Multipart::from_request(request, state)
+                .await
+                .map(Self::Multipart);
+        }
+        let Json(body) = Json::from_request(request, state).await?;
+        Ok(Self::Json(body))
+    }
+}
+
+impl From<MultipartRejection> for ApiError {
+    fn from(rejection: MultipartRejection) -> Self {
+        Self::from(ErrorCode::InvalidRequest).with_message(rejection.body_text())
+    }
+}
+
+impl From<MultipartError> for ApiError {
+    fn from(error: MultipartError) -> Self {
+        // Every multipart body of this API carries a photo.
+        if error.status() == StatusCode::PAYLOAD_TOO_LARGE {
+            return ErrorCode::PhotoTooLarge.into();
+        }
+        Self::from(ErrorCode::InvalidRequest).with_message(error.body_text())
+    }
+}
 
 impl From<JsonRejection> for ApiError {
     fn from(rejection: JsonRejection) -> Self {

@@ -7,7 +7,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::{
     auth::tokens::TokenCodec, clock::Clock, config::Config, keyed_hash::KeyedHasher, mail::Mailer,
-    text_filter::TextFilter,
+    text_filter::TextFilter, uploads::processor::PhotoProcessor,
 };
 
 const MIN_SECRET_BYTES: usize = 32;
@@ -30,6 +30,7 @@ pub struct SharedState {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub upload_store: Arc<dyn ObjectStore>,
+    pub photo_processor: PhotoProcessor,
     pub hasher: KeyedHasher,
     pub token_codec: TokenCodec,
     pub text_filter: TextFilter,
@@ -49,6 +50,7 @@ impl AppState {
             clock: dependencies.clock,
             mailer: dependencies.mailer,
             upload_store: dependencies.upload_store,
+            photo_processor: PhotoProcessor::default(),
             hasher: KeyedHasher::new(&config.jwt_secret),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             text_filter: TextFilter::load(config.text_filter_file.as_deref())?,

@@ -22,6 +22,30 @@ impl FromRequestParts<AppState> for AuthenticatedUser {
     }
 }
 
+/// A verified student, before or after Profile Setup.
+pub struct EnrolledStudent {
+    pub id: Uuid,
+    pub school_id: Uuid,
+    pub is_suspended: bool,
+}
+
+impl FromRequestParts<AppState> for EnrolledStudent {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let user = AuthenticatedUser::from_request_parts(parts, state).await?;
+        match (user.role, user.status, user.school_id) {
+            (Role::Student, UserStatus::Verified, Some(school_id)) => Ok(Self {
+                id: user.id,
+                school_id,
+                is_suspended: user.is_suspended,
+            }),
+            (Role::Student, ..) => Err(ErrorCode::NotVerified.into()),
+            (Role::Moderator, ..) => Err(ErrorCode::Forbidden.into()),
+        }
+    }
+}
+
 /// A moderator, or a verified student with a profile.
 pub struct SchoolMember {
     pub id: Uuid,

@@ -14,7 +14,7 @@ mod user;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use self::{
-    extractors::{ActiveStudent, Moderator, SchoolMember, VerifiedStudent},
+    extractors::{ActiveStudent, EnrolledStudent, Moderator, SchoolMember, VerifiedStudent},
     user::{AuthenticatedUser, Role, UserStatus, authenticate_token},
 };
 use crate::state::AppState;

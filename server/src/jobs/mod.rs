@@ -7,7 +7,7 @@ use apalis_cron::{CronScheduler, Tick};
 use cron::Schedule;
 use futures_util::future::{BoxFuture, try_join_all};
 
-use crate::{auth, rate_limit, state::AppState};
+use crate::{auth, rate_limit, state::AppState, uploads};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
 
@@ -33,6 +33,11 @@ static JOBS: &[Job] = &[
         name: "delete_expired_rate_limits",
         schedule: EVERY_MINUTE,
         run: |state| Box::pin(rate_limit::delete_expired_rate_limits(state)),
+    },
+    Job {
+        name: "delete_unused_uploads",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(uploads::cleanup::delete_unused_uploads(state)),
     },
 ];
 

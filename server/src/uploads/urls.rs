@@ -3,7 +3,7 @@
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
 use chrono::{NaiveTime, TimeDelta};
 use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::attachments::UploadPath;
@@ -56,6 +56,32 @@ pub fn sign_photo_url(state: &AppState, upload_id: Uuid, variant: PhotoVariant) 
     state
         .config
         .build_public_url(&format!("{signed_part}&signature={signature}"))
+}
+
+/// The query of a signed URL.
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct UrlSignature {
+    /// Unix time in seconds.
+    expires: i64,
+    signature: String,
+}
+
+pub fn verify_photo_url(
+    state: &AppState,
+    upload_id: Uuid,
+    variant: PhotoVariant,
+    query: &UrlSignature,
+) -> bool {
+    let signed_part = format_signed_part(upload_id, variant, query.expires);
+    let is_authentic = BASE64_URL_SAFE_NO_PAD
+        .decode(&query.signature)
+        .is_ok_and(|hash| {
+            state
+                .hasher
+                .verify_hash(SIGNATURE_PURPOSE, &signed_part, &hash)
+        });
+    is_authentic && state.clock.now().timestamp() < query.expires
 }
 
 fn format_signed_part(upload_id: Uuid, variant: PhotoVariant, expires: i64) -> String {
