@@ -1,6 +1,6 @@
 import { format } from 'node:util';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { runTeardowns } from './teardown';
 
 // React Native loads its modules lazily, so the first test of a file also compiles them.
@@ -24,8 +24,8 @@ beforeEach(() => {
 	});
 });
 
-afterEach(() => {
-	cleanup();
+afterEach(async () => {
+	await cleanupAsync();
 	runTeardowns();
 	onlineManager.setOnline(true);
 	if (loggedErrors.length > 0) {
