@@ -1,1 +1,51 @@
-export const inbox = {};
+export const inbox = {
+	sections: { recent: 'New', earlier: 'Earlier' },
+	unread: 'Unread',
+	markAllRead: 'Mark all {{count}} as read',
+	voter: { f: 'A girl', m: 'A boy', x: 'Someone' },
+	summary: {
+		period: 'This week',
+		voteCount_one: '{{count}} vote for you',
+		voteCount_other: '{{count}} votes for you',
+		topQuestion: 'Most of all: {{question}}',
+		withoutTopQuestion: 'Your friends are thinking of you',
+	},
+	empty: {
+		title: 'No votes yet',
+		message:
+			'When a friend picks you in a poll, it lands here. More friends means more polls with your name.',
+		action: 'Add friends',
+	},
+	vote: {
+		title: 'Who picked you?',
+		pickedBy: { f: 'A girl picked you', m: 'A boy picked you', x: 'Someone picked you' },
+		offline: 'Opening a hint needs a connection.',
+		authenticity: 'Every vote comes from a real friend at your school.',
+		share: 'Share this compliment',
+		anonymity: 'How anonymity works',
+		help: 'Get help',
+		removedTitle: 'This vote is no longer here',
+		removedAction: 'Back to Inbox',
+	},
+	hints: {
+		title: 'Hints',
+		free: 'Free',
+		opened: 'Opened',
+		unavailable: 'Not available for this vote',
+		grade: { label: 'Grade', value: 'Grade {{grade}}' },
+		class: {
+			label: 'Class',
+			locked: 'Which class?',
+			value: 'Class {{classNo}}',
+			buy: 'Reveal the class for {{price}} coins',
+		},
+		nickname: {
+			label: 'Nickname',
+			firstLetter: 'Reveal the first letter',
+			nextLetter: 'Reveal the next letter',
+			complete: 'That’s the whole nickname',
+			letters: 'Letters so far: {{letters}}',
+			buy: 'Reveal one letter for {{price}} coins',
+		},
+	},
+};

@@ -1,1 +1,66 @@
-export const vote = {};
+export const vote = {
+	offline: 'Voting needs a connection.',
+	poll: {
+		progress: 'Poll {{position}} of {{roundSize}}',
+		shuffle: 'Shuffle',
+		skip: 'Skip',
+		alreadyCounted: 'Your vote was already counted.',
+	},
+	disclosure: {
+		title: 'What will they see about me?',
+		introduction: 'The friend you pick gets the question a few minutes later, without your name.',
+		freeTitle: 'Your gender and grade',
+		freeMessage: 'Free. Your grade shows only if 3 or more students share it.',
+		classTitle: 'Your class',
+		classMessage: 'If they spend coins on it.',
+		nicknameTitle: 'Your nickname, up to all of it',
+		nicknameMessage: 'If they spend coins, one letter at a time.',
+		warning:
+			'Someone with few friends may guess it’s you. If either of you blocks the other, your votes disappear, which can give you away too.',
+		confirm: 'Got it',
+	},
+	needsFriends: {
+		title_one: 'One more friend to go',
+		title_other: '{{count}} more friends to go',
+		titleWithoutFriends: 'Start with {{count}} friends',
+		message: 'Polls open when you have {{count}} friends from your school.',
+		addFriends: 'Add friends',
+		shareInvite: 'Share my invite',
+	},
+	cooldown: {
+		title: 'Round complete 🎉',
+		message: 'You sent {{count}} compliments.',
+		caption: 'until your next round',
+		earnedCoins: '{{count}} coins earned',
+		startRound: 'Start the next round',
+		whileYouWait: 'While you wait',
+		newVotes_one: '{{count}} new vote for you',
+		newVotes_other: '{{count}} new votes for you',
+		newVotesMessage: 'See what your friends picked',
+		askTitle: 'Ask your friends something',
+		askMessage: 'They answer without their names',
+	},
+	reminder: {
+		set: 'Remind me',
+		cancel: 'Turn off the reminder',
+		isSet: 'Reminder on',
+		notificationTitle: 'Your next round is ready',
+		notificationBody: 'New polls are waiting. Make a friend’s day!',
+		permissionTitle: 'Notifications are off',
+		permissionMessage:
+			'Allow them in your phone’s settings, and we’ll tell you when you can vote again.',
+		permissionDenied: 'We can’t remind you without notifications.',
+	},
+	suspended: {
+		title: 'Voting is paused',
+		message: 'Friends can still pick you, and their votes still arrive.',
+		action: 'Open Inbox',
+	},
+	notEnoughCoins: {
+		title: 'Not enough coins',
+		progress: 'Coins saved for this hint',
+		message: 'This hint costs {{price}} coins. You earn coins with every vote you cast.',
+		vote: 'Vote to earn',
+		store: 'Go to the Store',
+	},
+};

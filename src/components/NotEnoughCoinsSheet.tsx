@@ -1,0 +1,82 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentUser } from '../api/account';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useOpenTab } from '../hooks/useOpenTab';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { CoinIcon } from './CoinIcon';
+import { ProgressBar } from './ProgressBar';
+import { Sheet } from './Sheet';
+
+interface NotEnoughCoinsSheetProps {
+	/** The price that the balance did not cover. The sheet is closed while it is null. */
+	price: number | null;
+	onClose(): void;
+}
+
+export function NotEnoughCoinsSheet({ price, onClose }: NotEnoughCoinsSheetProps): ReactElement {
+	const { t } = useTranslation('vote');
+	const { coins } = useCurrentUser();
+	const navigation = useAppNavigation();
+	const openTab = useOpenTab();
+	const pendingNavigationRef = useRef<() => void>(undefined);
+
+	// Outlives `price`, so that the content does not change while the sheet fades out.
+	const [shownPrice, setShownPrice] = useState(price ?? 1);
+	if (price !== null && price !== shownPrice) {
+		setShownPrice(price);
+	}
+
+	function closeSheet(navigate?: () => void): void {
+		pendingNavigationRef.current = navigate;
+		onClose();
+	}
+
+	return (
+		<Sheet
+			isOpen={price !== null}
+			title={t('notEnoughCoins.title')}
+			onClose={() => closeSheet()}
+			onClosed={() => pendingNavigationRef.current?.()}
+			footer={
+				<>
+					<Button
+						label={t('notEnoughCoins.vote')}
+						icon="vote-outline"
+						onPress={() => closeSheet(() => openTab('VoteTab'))}
+					/>
+					<Button
+						label={t('notEnoughCoins.store')}
+						variant="secondary"
+						onPress={() => closeSheet(() => navigation.navigate('Store'))}
+					/>
+				</>
+			}
+		>
+			<View style={styles.balance}>
+				<CoinIcon size={44} />
+				<AppText variant="display">
+					{coins}
+					<AppText variant="title" color="supportingText">{` / ${shownPrice}`}</AppText>
+				</AppText>
+			</View>
+			<ProgressBar label={t('notEnoughCoins.progress')} value={coins / shownPrice} />
+			<AppText color="supportingText" align="center">
+				{t('notEnoughCoins.message', { price: shownPrice })}
+			</AppText>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	balance: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: spacing.md,
+		paddingTop: spacing.sm,
+	},
+});
