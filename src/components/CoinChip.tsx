@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
+import { useReduceMotion } from '../hooks/useReduceMotion';
 import { formatNumber } from '../i18n/formatters';
 import { getHitSlop, MAX_COMPACT_FONT_SCALE, radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ export function CoinChip({ coins, onPress, variant = 'neutral' }: CoinChipProps)
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
 	const isOverlay = variant === 'overlay';
+	const coinScale = useIncreaseScale(coins);
 
 	return (
 		<PressableScale
@@ -31,17 +33,35 @@ export function CoinChip({ coins, onPress, variant = 'neutral' }: CoinChipProps)
 				{ backgroundColor: isOverlay ? colors.darkOverlay : colors.inputSurface },
 			]}
 		>
-			<CoinIcon />
+			<Animated.View style={{ transform: [{ scale: coinScale }] }}>
+				<CoinIcon />
+			</Animated.View>
 			<AppText
 				variant="bodyStrong"
 				color={isOverlay ? 'onPrimary' : 'text'}
 				maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-				style={styles.amount}
 			>
 				{formatNumber(coins)}
 			</AppText>
 		</PressableScale>
 	);
+}
+
+/** A scale that springs back from an enlarged size each time `amount` increases. */
+function useIncreaseScale(amount: number): Animated.Value {
+	const shouldReduceMotion = useReduceMotion();
+	const [scale] = useState(() => new Animated.Value(1));
+	const previousAmountRef = useRef(amount);
+
+	useEffect(() => {
+		if (amount > previousAmountRef.current && !shouldReduceMotion) {
+			scale.setValue(1.5);
+			Animated.spring(scale, { toValue: 1, bounciness: 14, useNativeDriver: true }).start();
+		}
+		previousAmountRef.current = amount;
+	}, [amount, scale, shouldReduceMotion]);
+
+	return scale;
 }
 
 const styles = StyleSheet.create({
@@ -54,5 +74,4 @@ const styles = StyleSheet.create({
 		paddingRight: spacing.md,
 		borderRadius: radii.pill,
 	},
-	amount: { fontVariant: ['tabular-nums'] },
 });

@@ -48,7 +48,7 @@ export function ConfirmDialog({
 				aria-label={title}
 				onAccessibilityEscape={() => onResult(false)}
 				offsetY={spacing.lg}
-				style={[styles.dialog, { backgroundColor: colors.card }]}
+				style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
 			>
 				<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
 					{icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'info'} size={56} />}
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
 		width: '100%',
 		maxWidth: 340,
 		maxHeight: '88%',
+		borderWidth: 1,
 		borderRadius: radii.xl,
 		boxShadow: FLOATING_SHADOW,
 	},

@@ -37,8 +37,7 @@ const styles = StyleSheet.create({
 		flexGrow: 1,
 		justifyContent: 'center',
 		gap: spacing.lg,
-		paddingVertical: spacing.xl,
-		paddingHorizontal: spacing.lg,
+		padding: spacing.lg,
 	},
 	action: { alignSelf: 'center', minWidth: 200, maxWidth: '100%' },
 });

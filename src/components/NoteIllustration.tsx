@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
 import { type CardColor, FLOATING_SHADOW, gradients, radii, useAppTheme } from '../theme';
 import { Emoji } from './Emoji';
 import { GradientFill } from './GradientFill';
@@ -12,6 +13,7 @@ interface NoteIllustrationProps {
 
 const WIDTH = 232;
 const HEIGHT = 168;
+const COMPACT_SCALE = 0.7;
 const SPARKLE_PATH = 'M0-10C1-3 3-1 10 0 3 1 1 3 0 10-1 3-3 1-10 0-3-1-1-3 0-10z';
 
 const secondaryColors: Record<CardColor, CardColor> = {
@@ -25,12 +27,13 @@ const secondaryColors: Record<CardColor, CardColor> = {
 /** A white note with a large emoji, in front of two tilted gradient notes. */
 export function NoteIllustration({ emoji, color = 'violet' }: NoteIllustrationProps): ReactElement {
 	const { colors } = useAppTheme();
+	const isSmallScreen = useIsSmallScreen();
 	const secondaryColor = secondaryColors[color];
 	const [tint] = gradients[color];
 	const [secondaryTint] = gradients[secondaryColor];
 
 	return (
-		<View aria-hidden style={styles.illustration}>
+		<View aria-hidden style={[styles.illustration, isSmallScreen && styles.compact]}>
 			<Svg width={WIDTH} height={HEIGHT} style={styles.backdrop}>
 				<Circle cx={WIDTH / 2} cy={HEIGHT / 2} r={HEIGHT / 2} fill={tint} opacity={0.12} />
 				<Path d={SPARKLE_PATH} fill={colors.coin} transform="translate(196 18) scale(1.2)" />
@@ -72,6 +75,10 @@ const styles = StyleSheet.create({
 		justifyContent: 'center',
 		width: WIDTH,
 		height: HEIGHT,
+	},
+	compact: {
+		marginVertical: (HEIGHT * (COMPACT_SCALE - 1)) / 2,
+		transform: [{ scale: COMPACT_SCALE }],
 	},
 	backdrop: { position: 'absolute' },
 	backgroundNote: {

@@ -9,7 +9,7 @@ interface NoticeProps {
 	title?: string;
 	message: string;
 	icon?: IconName;
-	/** Runs the title into the message, as banners do. */
+	/** For banners: runs the title into the message, in at most two lines. */
 	isCompact?: boolean;
 	/** A control under the message, such as a small `Button`. */
 	action?: ReactNode;
@@ -47,7 +47,7 @@ export function Notice({
 			<View style={styles.content}>
 				<View accessible role={tone === 'error' ? 'alert' : 'status'} aria-live="polite">
 					{!isCompact && titleText}
-					<AppText variant="small" color={text}>
+					<AppText variant="small" color={text} numberOfLines={isCompact ? 2 : undefined}>
 						{isCompact && titleText && <>{titleText} </>}
 						{message}
 					</AppText>

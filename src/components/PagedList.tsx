@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getItems, type PagedQuery } from '../api/pagination';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
 import {
@@ -15,7 +15,7 @@ import { QueryFallback } from './QueryFallback';
 import { SectionHeader } from './SectionHeader';
 
 interface PagedListProps<Item> {
-	query: UseInfiniteQueryResult<{ pages: Array<{ items: Item[] }> }, unknown>;
+	query: PagedQuery<Item>;
 	/** Cells are recycled: give the element a `key` if it holds state of its own. */
 	renderItem(item: Item): ReactElement;
 	getItemKey(item: Item): string;
@@ -48,7 +48,7 @@ export function PagedList<Item>({
 	onRefresh,
 	ref,
 }: PagedListProps<Item>): ReactElement {
-	const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+	const items = useMemo(() => getItems(query.data), [query.data]);
 	const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
 
 	function loadNextPage(): void {
@@ -105,17 +105,17 @@ export function PagedList<Item>({
 				// Anchoring would leave a newly prepended item above the viewport.
 				maintainVisibleContentPosition={{ disabled: true }}
 				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={contentContainerStyle}
+				contentContainerStyle={[styles.content, items.length === 0 && styles.emptyContent]}
 			/>
 			{floatingAction && <FloatingActionButton {...floatingAction} />}
 		</View>
 	);
 }
 
-const contentContainerStyle = { paddingTop: spacing.lg, paddingHorizontal: spacing.lg };
-
 const styles = StyleSheet.create({
 	container: { flex: 1 },
+	content: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
+	emptyContent: { flexGrow: 1 },
 	block: { gap: spacing.md, paddingBottom: spacing.md },
 	footer: { gap: spacing.md, paddingBottom: spacing.lg },
 	floatingActionClearance: { paddingBottom: FLOATING_ACTION_CLEARANCE },

@@ -4,7 +4,6 @@ import {
 	Pressable,
 	type PressableProps,
 	type StyleProp,
-	StyleSheet,
 	type ViewStyle,
 } from 'react-native';
 import { useReduceMotion } from '../hooks/useReduceMotion';
@@ -34,13 +33,16 @@ export function PressableScale({
 		Animated.timing(pressProgress, { toValue, duration: 100, useNativeDriver: true }).start();
 	}
 
+	function interpolatePress(
+		...outputRange: [number, number]
+	): Animated.AnimatedInterpolation<number> {
+		return pressProgress.interpolate({ inputRange: [0, 1], outputRange });
+	}
+
+	const opacity = isDimmed ? 0.45 : 1;
 	const pressedStyle = shouldReduceMotion
-		? { opacity: pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, 0.7] }) }
-		: {
-				transform: [
-					{ scale: pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, 0.97] }) },
-				],
-			};
+		? { opacity: interpolatePress(opacity, opacity * 0.7) }
+		: { opacity, transform: [{ scale: interpolatePress(1, 0.97) }] };
 
 	return (
 		<AnimatedPressable
@@ -48,11 +50,7 @@ export function PressableScale({
 			{...pressableProps}
 			onPressIn={() => animatePress(1)}
 			onPressOut={() => animatePress(0)}
-			style={[style, pressedStyle, isDimmed && styles.dimmed]}
+			style={[style, pressedStyle]}
 		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	dimmed: { opacity: 0.45 },
-});

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../api/account';
-import { useFormatters } from '../hooks/useFormatters';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { spacing } from '../theme';
 import { Notice } from './Notice';
+import { SuspensionBanner } from './SuspensionBanner';
 
 export interface StatusBannersProps {
 	/** Replaces the sentence after "Offline.". */
@@ -20,11 +20,10 @@ export function StatusBanners({
 	isDisconnected = false,
 }: StatusBannersProps): ReactElement | null {
 	const { t } = useTranslation();
-	const { formatDateTime } = useFormatters();
 	const isOffline = !useIsOnline() || isDisconnected;
-	const suspension = useMe().data?.suspension;
+	const { data: user } = useMe();
 
-	if (!isOffline && !suspension) {
+	if (!isOffline && !user?.suspension) {
 		return null;
 	}
 	return (
@@ -35,21 +34,11 @@ export function StatusBanners({
 					tone="warning"
 					icon="wifi-off"
 					title={t('offline.title')}
-					message={offlineMessage ?? t('offline.message')}
+					message={offlineMessage ?? t(user ? 'offline.message' : 'offline.signedOutMessage')}
 				/>
 			)}
-			{suspension && (
-				<Notice
-					isCompact
-					tone="error"
-					icon="pause-octagon-outline"
-					title={
-						suspension.endsAt
-							? t('suspended.titleUntil', { date: formatDateTime(suspension.endsAt) })
-							: t('suspended.titleIndefinite')
-					}
-					message={t('suspended.message', { reason: suspension.reason })}
-				/>
+			{user?.suspension && (
+				<SuspensionBanner suspension={user.suspension} supportEmail={user.supportEmail} />
 			)}
 		</View>
 	);

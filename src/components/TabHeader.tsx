@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBadges, useMe } from '../api/account';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
 import { getHitSlop, MAX_COMPACT_FONT_SCALE, radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
@@ -19,7 +20,6 @@ export interface TabHeaderProps {
 }
 
 const AVATAR_SIZE = 40;
-const NARROW_SCREEN_WIDTH = 360;
 const titleProps = {
 	color: 'onPrimary',
 	numberOfLines: 1,
@@ -30,7 +30,7 @@ export function TabHeader({ title, headerActions }: TabHeaderProps): ReactElemen
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
 	const insets = useSafeAreaInsets();
-	const isNarrow = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
+	const isSmallScreen = useIsSmallScreen();
 	const navigation = useAppNavigation();
 	const { data: user } = useMe();
 
@@ -38,7 +38,7 @@ export function TabHeader({ title, headerActions }: TabHeaderProps): ReactElemen
 		<View
 			style={[
 				styles.header,
-				isNarrow && styles.narrowHeader,
+				isSmallScreen && styles.compactHeader,
 				{ paddingTop: insets.top + spacing.sm, backgroundColor: colors.headerBackground },
 			]}
 		>
@@ -60,7 +60,7 @@ export function TabHeader({ title, headerActions }: TabHeaderProps): ReactElemen
 					role="heading"
 					variant="title"
 					adjustsFontSizeToFit
-					style={[styles.title, isNarrow && styles.narrowTitle]}
+					style={[styles.title, isSmallScreen && styles.compactTitle]}
 				>
 					{title}
 				</AppText>
@@ -110,8 +110,8 @@ const styles = StyleSheet.create({
 		borderBottomLeftRadius: radii.lg,
 		borderBottomRightRadius: radii.lg,
 	},
-	narrowHeader: { gap: 6, paddingHorizontal: spacing.md },
+	compactHeader: { gap: 6, paddingHorizontal: spacing.md },
 	titles: { flex: 1 },
 	title: { lineHeight: 29 },
-	narrowTitle: { fontSize: 20, lineHeight: 26 },
+	compactTitle: { fontSize: 20, lineHeight: 26 },
 });

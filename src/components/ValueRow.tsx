@@ -5,16 +5,28 @@ import { Row, type RowProps } from './Row';
 
 export interface ValueRowProps extends RowProps {
 	value?: string;
+	isValueEmphasized?: boolean;
 }
 
-export function ValueRow({ value, trailing, ...rowProps }: ValueRowProps): ReactElement {
+export function ValueRow({
+	value,
+	isValueEmphasized,
+	trailing,
+	...rowProps
+}: ValueRowProps): ReactElement {
 	return (
 		<Row
 			{...rowProps}
 			trailing={
 				<>
 					{!!value && (
-						<AppText color="supportingText" align="right" numberOfLines={2} style={styles.value}>
+						<AppText
+							variant={isValueEmphasized ? 'bodyStrong' : 'body'}
+							color={isValueEmphasized ? 'text' : 'supportingText'}
+							align="right"
+							numberOfLines={2}
+							style={styles.value}
+						>
 							{value}
 						</AppText>
 					)}

@@ -21,7 +21,7 @@ export function AccountLoadingScreen(): ReactElement {
 
 	if (query.isError || query.isPaused) {
 		return (
-			<FormScreen backButton="none" offlineMessage="">
+			<FormScreen backButton="none">
 				<QueryFallback query={query} skeleton={<View />} />
 				<Button label={t('signOut')} variant="text" onPress={() => dispatch(signOut())} />
 			</FormScreen>

@@ -115,5 +115,5 @@ function renderTabIcon(icon: IconName, isFocused: boolean, badgeCount: number): 
 const styles = StyleSheet.create({
 	tabBar: { paddingTop: 2, borderTopWidth: 1, elevation: 0 },
 	// Wider than the icon, so that "99+" does not wrap.
-	badgeAnchor: { position: 'absolute', top: -4, left: 16, width: 48, alignItems: 'flex-start' },
+	badgeAnchor: { position: 'absolute', top: -4, left: 2, width: 48, alignItems: 'center' },
 });
