@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,8 @@ export interface TabHeaderProps {
 	title: string;
 	/** Extra `outlined` icon buttons. Only a moderator's header has room for them. */
 	headerActions?: ReactNode;
+	/** For measuring the coin chip as the target of an animation. */
+	coinChipRef?: Ref<View>;
 }
 
 const AVATAR_SIZE = 40;
@@ -26,7 +28,7 @@ const titleProps = {
 	maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
 } as const;
 
-export function TabHeader({ title, headerActions }: TabHeaderProps): ReactElement {
+export function TabHeader({ title, headerActions, coinChipRef }: TabHeaderProps): ReactElement {
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
 	const insets = useSafeAreaInsets();
@@ -69,19 +71,25 @@ export function TabHeader({ title, headerActions }: TabHeaderProps): ReactElemen
 				</AppText>
 			</View>
 			{headerActions}
-			{user?.role === 'student' && <StudentActions coins={user.coins} />}
+			{user?.role === 'student' && <StudentActions coins={user.coins} coinChipRef={coinChipRef} />}
 		</View>
 	);
 }
 
-function StudentActions({ coins }: { coins: number }): ReactElement {
+interface StudentActionsProps extends Pick<TabHeaderProps, 'coinChipRef'> {
+	coins: number;
+}
+
+function StudentActions({ coins, coinChipRef }: StudentActionsProps): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const { data: badges } = useBadges();
 
 	return (
 		<>
-			<CoinChip coins={coins} variant="overlay" onPress={() => navigation.navigate('Store')} />
+			<View ref={coinChipRef} collapsable={false}>
+				<CoinChip coins={coins} variant="overlay" onPress={() => navigation.navigate('Store')} />
+			</View>
 			<IconButton
 				icon="account-multiple-outline"
 				label={t('header.friends')}

@@ -13,6 +13,7 @@ interface TabScreenProps extends TabHeaderProps, StatusBannersProps {
 export function TabScreen({
 	title,
 	headerActions,
+	coinChipRef,
 	children,
 	...bannerProps
 }: TabScreenProps): ReactElement {
@@ -20,7 +21,7 @@ export function TabScreen({
 
 	return (
 		<KeyboardAvoidingFrame style={{ backgroundColor: colors.background }}>
-			<TabHeader title={title} headerActions={headerActions} />
+			<TabHeader title={title} headerActions={headerActions} coinChipRef={coinChipRef} />
 			<StatusBanners {...bannerProps} />
 			<View style={styles.body}>{children}</View>
 		</KeyboardAvoidingFrame>
