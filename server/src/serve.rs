@@ -16,6 +16,7 @@ use crate::{
     clock::SystemClock,
     config::Config,
     jobs::run_jobs,
+    realtime::RealtimeTasks,
     router::build_router,
     state::{AppState, Dependencies},
     uploads::store::open_upload_store,
@@ -32,13 +33,14 @@ pub async fn run_server(config: Config, pool: PgPool) -> anyhow::Result<()> {
         upload_store: open_upload_store(&config.upload_store_url)?,
     };
     let state = AppState::new(config, dependencies)?;
+    let realtime_tasks = RealtimeTasks::start(&state).await?;
 
     tokio::try_join!(
         cancel_on_signal(&state.shutdown),
         serve_api(&state),
         run_jobs(&state),
     )?;
-    Ok(())
+    realtime_tasks.stop().await
 }
 
 async fn serve_api(state: &AppState) -> anyhow::Result<()> {

@@ -6,8 +6,15 @@ use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
 use crate::{
-    auth::tokens::TokenCodec, clock::Clock, config::Config, keyed_hash::KeyedHasher, mail::Mailer,
-    text_filter::TextFilter, uploads::processor::PhotoProcessor,
+    auth::tokens::TokenCodec,
+    chat::{MessageQueue, MessageRateLimiter},
+    clock::Clock,
+    config::Config,
+    keyed_hash::KeyedHasher,
+    mail::Mailer,
+    realtime::Hub,
+    text_filter::TextFilter,
+    uploads::processor::PhotoProcessor,
 };
 
 const MIN_SECRET_BYTES: usize = 32;
@@ -34,6 +41,9 @@ pub struct SharedState {
     pub hasher: KeyedHasher,
     pub token_codec: TokenCodec,
     pub text_filter: TextFilter,
+    pub hub: Hub,
+    pub message_queue: MessageQueue,
+    pub message_rate_limiter: MessageRateLimiter,
     /// Cancelled when the process starts to shut down.
     pub shutdown: CancellationToken,
 }
@@ -47,13 +57,19 @@ impl AppState {
 
         Ok(Self(Arc::new(SharedState {
             pool: dependencies.pool,
-            clock: dependencies.clock,
+            clock: dependencies.clock.clone(),
             mailer: dependencies.mailer,
             upload_store: dependencies.upload_store,
             photo_processor: PhotoProcessor::default(),
             hasher: KeyedHasher::new(&config.jwt_secret),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             text_filter: TextFilter::load(config.text_filter_file.as_deref())?,
+            hub: Hub::default(),
+            message_queue: MessageQueue::default(),
+            message_rate_limiter: MessageRateLimiter::new(
+                config.message_rate_limit_per_second,
+                dependencies.clock,
+            ),
             shutdown: CancellationToken::new(),
             config,
         })))

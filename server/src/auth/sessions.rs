@@ -55,6 +55,9 @@ pub async fn revoke_session(state: &AppState, claims: &Claims) -> sqlx::Result<(
     sqlx::query!("delete from sessions where id = $1", claims.session_id)
         .execute(&state.pool)
         .await?;
+    state
+        .hub
+        .close_session_sockets(claims.user_id, claims.session_id);
     Ok(())
 }
 

@@ -17,6 +17,7 @@ mod moderation;
 mod notifications;
 mod passkeys;
 mod profile;
+mod realtime;
 mod reports;
 mod schools;
 mod sessions;

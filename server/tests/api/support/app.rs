@@ -5,6 +5,7 @@ use chrono::TimeDelta;
 use clap::{Args, Command, FromArgMatches};
 use hallnote_server::{
     config::Config,
+    realtime::RealtimeTasks,
     router::build_router,
     state::{AppState, Dependencies},
 };
@@ -24,6 +25,7 @@ pub struct TestApp {
     pub mailer: AsyncStubTransport,
     /// The school of new students, at latitude 37.55 and longitude 126.92.
     pub school_id: Uuid,
+    _realtime_tasks: RealtimeTasks,
 }
 
 impl TestApp {
@@ -48,6 +50,7 @@ impl TestApp {
         let state = AppState::new(config, dependencies).unwrap();
 
         Self {
+            _realtime_tasks: RealtimeTasks::start(&state).await.unwrap(),
             server: Arc::new(start_server(&state)),
             school_id: insert_school(&pool).await,
             state,

@@ -2,6 +2,7 @@ mod app;
 mod clock;
 mod fixtures;
 mod responses;
+mod socket;
 mod users;
 
 pub use hallnote_server::database::MIGRATOR;
@@ -9,5 +10,6 @@ pub use hallnote_server::database::MIGRATOR;
 pub use self::{
     app::TestApp,
     responses::ResponseExt,
+    socket::TestSocket,
     users::{StudentOptions, TestUser},
 };

@@ -1,0 +1,51 @@
+use anyhow::Context;
+use tokio::task::JoinSet;
+use tokio_util::{sync::CancellationToken, task::AbortOnDropHandle};
+
+use super::relay::Relay;
+use crate::{
+    chat::{prune_rate_limiter, spawn_message_writers},
+    state::AppState,
+};
+
+/// The relay and the message writers, which sockets depend on. Dropping this aborts them.
+pub struct RealtimeTasks {
+    state: AppState,
+    notifier: AbortOnDropHandle<()>,
+    notifier_stop_token: CancellationToken,
+    other_tasks: JoinSet<()>,
+}
+
+impl RealtimeTasks {
+    pub async fn start(state: &AppState) -> anyhow::Result<Self> {
+        let relay = Relay::new(state.clone());
+        let listener = relay
+            .connect_listener()
+            .await
+            .context("cannot listen for relayed events")?;
+
+        let mut other_tasks = JoinSet::new();
+        other_tasks.spawn(relay.clone().run_listener(listener));
+        other_tasks.spawn(prune_rate_limiter(state.clone()));
+        spawn_message_writers(state, &mut other_tasks);
+
+        let notifier_stop_token = CancellationToken::new();
+        let notifier = relay.run_notifier(state.hub.subscribe_relay(), notifier_stop_token.clone());
+        Ok(Self {
+            state: state.clone(),
+            notifier: AbortOnDropHandle::new(tokio::spawn(notifier)),
+            notifier_stop_token,
+            other_tasks,
+        })
+    }
+
+    /// Call after `state.shutdown` is cancelled. Waits for the sockets to close and for the last
+    /// events to be relayed.
+    pub async fn stop(mut self) -> anyhow::Result<()> {
+        self.state.hub.wait_until_sockets_close().await;
+        self.notifier_stop_token.cancel();
+        self.notifier.await?;
+        self.other_tasks.shutdown().await;
+        Ok(())
+    }
+}

@@ -1,0 +1,48 @@
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use super::{Conversation, collect_field};
+use crate::support::MIGRATOR;
+
+async fn fetch_page(pool: PgPool, message_count: usize, query: &str) -> Value {
+    let mut chat = Conversation::new(pool).await;
+    for _ in 0..message_count {
+        chat.send_text("hello").await;
+    }
+    chat.recipient
+        .get_json(&chat.build_path(&format!("/messages{query}")))
+        .await
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn first_page_has_the_newest_50_messages(pool: PgPool) {
+    let page = fetch_page(pool, 51, "").await;
+
+    assert_eq!(
+        collect_field(&page["items"], "sequenceNumber"),
+        (2..=51).rev().collect::<Value>()
+    );
+    assert_eq!(page["hasMore"], true);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn before_returns_the_older_messages(pool: PgPool) {
+    let page = fetch_page(pool, 4, "?before=3").await;
+
+    assert_eq!(
+        collect_field(&page["items"], "sequenceNumber"),
+        json!([2, 1])
+    );
+    assert_eq!(page["hasMore"], false);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn after_returns_the_missed_messages(pool: PgPool) {
+    let page = fetch_page(pool, 4, "?after=2").await;
+
+    assert_eq!(
+        collect_field(&page["items"], "sequenceNumber"),
+        json!([4, 3])
+    );
+    assert_eq!(page["hasMore"], false);
+}
