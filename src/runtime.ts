@@ -25,7 +25,9 @@ export async function startRuntime(services: Services, { apiUrl }: AppConfig): P
 		tokenStorage,
 		exchangeRefreshToken: (refreshToken) =>
 			readData(unauthorizedApi.POST('/auth/refresh', { body: { refreshToken } })),
-		onSessionExpired: (): void => void store.dispatch(clearSession()),
+		onSessionExpired: (): void => {
+			void store.dispatch(clearSession());
+		},
 	});
 	const dependencies: ThunkDependencies = {
 		services,

@@ -27,6 +27,19 @@ test('a refused query is not retried', async () => {
 	expect(api.getRequests('GET /badges')).toHaveLength(1);
 });
 
+test('a 404 discards the cached data of its query', async () => {
+	const { api, runtime } = await createTestDevice();
+	runtime.queryClient.setQueryData(['example'], 'hidden post', { updatedAt: 1 });
+	api.setReply('GET /badges', createErrorResponse(404, 'not_found'));
+
+	await expect(runQuery(runtime)).rejects.toThrow();
+
+	expect(runtime.queryClient.getQueryState(['example'])).toMatchObject({
+		status: 'error',
+		data: undefined,
+	});
+});
+
 test.each([
 	{ code: 'suspended', runOperation: runMutation, isInvalidated: true },
 	{ code: 'not_verified', runOperation: runQuery, isInvalidated: true },

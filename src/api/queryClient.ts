@@ -31,7 +31,15 @@ export function createQueryClient(): QueryClient {
 	}
 
 	const queryClient = new QueryClient({
-		queryCache: new QueryCache({ onError: refreshOutdatedAccount }),
+		queryCache: new QueryCache({
+			onError(error, query) {
+				// A failed refetch keeps its data, which would leave a hidden or deleted item on screen.
+				if (hasErrorCode(error, 'not_found')) {
+					query.setState({ data: undefined });
+				}
+				refreshOutdatedAccount(error);
+			},
+		}),
 		mutationCache: new MutationCache({ onError: refreshOutdatedAccount }),
 		defaultOptions: {
 			queries: {

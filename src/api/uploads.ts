@@ -5,7 +5,7 @@ import { sendRequest } from './transport';
 import type { Schemas } from './types';
 
 /** Requests attach an upload by its `path`. */
-export type UploadedPhoto = { path: string; url: string; thumbnailUrl: string };
+export type UploadedPhoto = Schemas['Photo'];
 
 /** The response body of each path that accepts a multipart body. */
 interface MultipartResponses {

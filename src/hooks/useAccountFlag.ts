@@ -7,6 +7,8 @@ import { setAccountFlag } from '../store/sessionThunks';
 export function useAccountFlag(name: string): [isSet: boolean, setFlag: () => void] {
 	const dispatch = useAppDispatch();
 	const isSet = useAppSelector((state) => selectHasAccountFlag(state, name));
-	const setFlag = useCallback(() => void dispatch(setAccountFlag(name)), [dispatch, name]);
+	const setFlag = useCallback(() => {
+		void dispatch(setAccountFlag(name));
+	}, [dispatch, name]);
 	return [isSet, setFlag];
 }

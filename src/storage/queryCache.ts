@@ -1,5 +1,4 @@
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
-import { hasErrorCode } from '../api/errors';
 import type { Database } from '../services/database';
 import type { Unsubscribe } from '../services/subscription';
 
@@ -57,12 +56,11 @@ export function persistQueryCache(
 			return;
 		}
 		const action = event.type === 'updated' ? event.action : undefined;
-		const isReset = action?.type === 'setState' && query.state.data === undefined;
-		const isDeletedOnServer = action?.type === 'error' && hasErrorCode(action.error, 'not_found');
+		const isDataCleared = action?.type === 'setState' && query.state.data === undefined;
 
 		if (action?.type === 'success') {
 			saveQuery(database, query).catch(reportWriteFailure);
-		} else if (event.type === 'removed' || isReset || isDeletedOnServer) {
+		} else if (event.type === 'removed' || isDataCleared) {
 			deleteQuery(database, query).catch(reportWriteFailure);
 		}
 	});
