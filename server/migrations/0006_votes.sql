@@ -9,6 +9,32 @@ create table poll_questions (
     active boolean not null default true
 );
 
+-- A student's current round and the one poll that is open for a vote.
+create table voters (
+    user_id uuid primary key references users on delete cascade,
+    -- Orders the questions. With one order for all voters, a target could attribute votes on
+    -- neighboring questions to one voter.
+    question_seed bigint not null,
+    -- Every update replaces `poll_id` and requires its previous value, so of several concurrent
+    -- requests only one takes effect.
+    poll_id uuid not null default gen_random_uuid(),
+    question_id integer not null references poll_questions,
+    option_ids uuid[] not null default '{}',
+    last_voted_poll_id uuid,
+    round_number integer not null default 1,
+    round_question_ids integer[] not null default '{}' check (cardinality(round_question_ids) <= 12),
+    round_earned_coins integer not null default 0,
+    round_locked_until timestamptz
+);
+
+create type poll_candidate as (
+    id uuid,
+    nickname text,
+    avatar_id uuid,
+    gender gender,
+    recent_vote_count integer
+);
+
 create table votes (
     id uuid primary key default gen_random_uuid(),
     question_id integer not null references poll_questions,
@@ -30,6 +56,7 @@ create table votes (
 );
 
 create index on votes (target_id, visible_at, id);
+create index on votes (target_id, visible_at) where not is_read;
 
 create function count_unread_votes(viewer_id uuid, viewed_at timestamptz)
 returns bigint language sql stable as $$

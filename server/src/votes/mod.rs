@@ -1,7 +1,25 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Polls and the casting of votes. `inbox` serves the votes that a student received.
+
+mod draw;
+mod handlers;
+mod polls;
+mod queries;
+mod record;
+mod round;
+pub mod schemas;
+
+use chrono::TimeDelta;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
 
+/// The span of "this week". A rolling window needs no time zone.
+pub const RECENT_VOTE_WINDOW: TimeDelta = TimeDelta::days(7);
+
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .routes(routes!(handlers::get_next_poll))
+        .routes(routes!(handlers::shuffle_poll))
+        .routes(routes!(handlers::skip_poll))
+        .routes(routes!(handlers::cast_vote))
 }

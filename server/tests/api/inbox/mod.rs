@@ -1,1 +1,3 @@
-
+pub mod helpers;
+mod hints;
+mod list;

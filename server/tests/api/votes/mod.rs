@@ -1,1 +1,6 @@
-
+mod anonymity;
+mod casting;
+pub mod helpers;
+mod polls;
+mod questions;
+mod rounds;

@@ -1,0 +1,167 @@
+use chrono::{DateTime, Utc};
+use sqlx::{PgConnection, PgExecutor, PgPool};
+use uuid::Uuid;
+
+use super::schemas::InboxSummary;
+use crate::{
+    pagination::{Cursor, FETCH_LIMIT},
+    students::Gender,
+    votes::{RECENT_VOTE_WINDOW, schemas::PollQuestion},
+};
+
+/// Holds the whole snapshot of the voter, bought or not, so it must never derive `Serialize`.
+pub struct StoredVote {
+    pub id: Uuid,
+    pub question: PollQuestion,
+    pub voter_gender: Gender,
+    pub voter_grade: Option<i16>,
+    pub voter_class_no: Option<i16>,
+    pub voter_nickname: Option<String>,
+    pub is_read: bool,
+    pub class_hint_open: bool,
+    pub letter_reveal_count: i32,
+    pub visible_at: DateTime<Utc>,
+}
+
+pub async fn list_delivered_votes(
+    pool: &PgPool,
+    target_id: Uuid,
+    upper_bound: Cursor,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<StoredVote>> {
+    sqlx::query_as!(
+        StoredVote,
+        r#"select id, voter_gender as "voter_gender: Gender", voter_grade, voter_class_no,
+               voter_nickname, is_read, class_hint_open, letter_reveal_count, visible_at,
+               (select question from poll_questions question where id = question_id)
+                   as "question!: PollQuestion"
+           from votes
+           where target_id = $1 and visible_at <= $2 and (visible_at, id) < ($3, $4)
+           order by visible_at desc, id desc
+           limit $5"#,
+        target_id,
+        now,
+        upper_bound.timestamp,
+        upper_bound.id,
+        FETCH_LIMIT,
+    )
+    .fetch_all(pool)
+    .await
+}
+
+pub async fn find_delivered_vote(
+    executor: impl PgExecutor<'_>,
+    target_id: Uuid,
+    vote_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Option<StoredVote>> {
+    sqlx::query_as!(
+        StoredVote,
+        r#"select votes.id, voter_gender as "voter_gender: Gender", voter_grade, voter_class_no,
+               voter_nickname, is_read, class_hint_open, letter_reveal_count, visible_at,
+               question as "question!: PollQuestion"
+           from votes
+           join poll_questions question on question.id = question_id
+           where votes.id = $1 and target_id = $2 and visible_at <= $3"#,
+        vote_id,
+        target_id,
+        now,
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+pub async fn summarize_recent_votes(
+    pool: &PgPool,
+    target_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<InboxSummary> {
+    sqlx::query_as!(
+        InboxSummary,
+        r#"with totals as (
+               select question_id, count(*) as vote_count, max(visible_at) as last_visible_at
+               from votes
+               where target_id = $1 and visible_at > $2 and visible_at <= $3
+               group by question_id
+           )
+           select (select coalesce(sum(vote_count), 0)::bigint from totals) as "vote_count!",
+               (select question from poll_questions question where id = (
+                    select question_id from totals where vote_count > 1
+                    order by vote_count desc, last_visible_at desc, question_id
+                    limit 1
+               )) as "top_question: PollQuestion""#,
+        target_id,
+        now - RECENT_VOTE_WINDOW,
+        now,
+    )
+    .fetch_one(pool)
+    .await
+}
+
+/// Marks the vote and its notification read. Returns false if the target has no such delivered vote.
+pub async fn mark_read(
+    pool: &PgPool,
+    target_id: Uuid,
+    vote_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"with vote as (
+               update votes set is_read = true
+               where id = $1 and target_id = $2 and visible_at <= $3
+               returning visible_at
+           ), notification as (
+               update notifications set is_read = true
+               where user_id = $2 and visible_at = (select visible_at from vote) and subject_id = $1
+           )
+           select exists (select from vote) as "exists!""#,
+        vote_id,
+        target_id,
+        now,
+    )
+    .fetch_one(pool)
+    .await
+}
+
+pub async fn mark_all_read(pool: &PgPool, target_id: Uuid, now: DateTime<Utc>) -> sqlx::Result<()> {
+    sqlx::query!(
+        "with read_votes as (
+             update votes set is_read = true
+             where target_id = $1 and visible_at <= $2 and not is_read
+             returning id, visible_at
+         )
+         update notifications set is_read = true
+         where user_id = $1 and (subject_id, visible_at) in (select * from read_votes)",
+        target_id,
+        now,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+/// Locks the account, which serializes its purchases, and returns its coins.
+pub async fn lock_balance(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<i32> {
+    sqlx::query_scalar!(
+        "select coins from users where id = $1 for no key update",
+        user_id
+    )
+    .fetch_one(connection)
+    .await
+}
+
+/// Returns false if a block has deleted the vote since it was read.
+pub async fn save_open_hints(
+    connection: &mut PgConnection,
+    vote: &StoredVote,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "update votes set class_hint_open = $2, letter_reveal_count = $3 where id = $1",
+        vote.id,
+        vote.class_hint_open,
+        vote.letter_reveal_count,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
