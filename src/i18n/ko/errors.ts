@@ -57,7 +57,7 @@ const codes: Record<ErrorCode, string> = {
 export const errors = {
 	unknown: '문제가 생겼어요. 다시 시도해 주세요.',
 	startup: {
-		title: 'Hallnote를 시작하지 못했어요',
+		title: '앱을 시작하지 못했어요',
 		message: '휴대폰에 저장 공간이 남아 있는지 확인하고 다시 시도해 주세요.',
 	},
 	connection,
