@@ -55,8 +55,7 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="https" />
                 <data android:host="${serverHost}" />
-                <data android:pathPrefix="/invite/" />
-                <data android:pathPrefix="/ask/" />
+                <data android:pathPrefix="/links/" />
             </intent-filter>
         </activity>
 
