@@ -46,11 +46,16 @@ from users
 where role = 'student' and status = 'verified' and nickname is not null;
 
 -- The grade to store with a new anonymous item: null while fewer than 3 students share it.
+-- PL/pgSQL keeps the plan, which an SQL function would rebuild for every vote.
 create function snapshot_grade_hint(author_school_id uuid, author_grade smallint)
-returns smallint language sql stable as $$
-    select author_grade from students
-    where school_id = author_school_id and grade = author_grade
-    offset 2 limit 1
+returns smallint language plpgsql stable as $$
+begin
+    return (
+        select author_grade from students
+        where school_id = author_school_id and grade = author_grade
+        offset 2 limit 1
+    );
+end
 $$;
 
 create table email_codes (
