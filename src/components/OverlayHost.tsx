@@ -8,18 +8,24 @@ import {
 import { ConfirmDialog } from './ConfirmDialog';
 import { Toast } from './Toast';
 
+interface OverlayHostProps extends PropsWithChildren {
+	/** The root host draws whenever no other host is registered. */
+	isRoot?: boolean;
+}
+
 /**
  * Draws the toast and the dialog above its children. The app root and each open sheet have a host,
  * and only the topmost one draws. They are plain views because iOS refuses to present a `Modal`
  * while another is open or dismissing.
  */
-export function OverlayHost({ children }: PropsWithChildren): ReactElement {
-	const hostId = useId();
+export function OverlayHost({ isRoot, children }: OverlayHostProps): ReactElement {
+	const generatedId = useId();
+	const hostId = isRoot ? undefined : generatedId;
 	const { registerHost, hideToast } = useOverlayActions();
 	const state = useContext(OverlayStateContext);
 	const { toast, dialog }: OverlayState = state.topHostId === hostId ? state : {};
 
-	useEffect(() => registerHost(hostId), [hostId, registerHost]);
+	useEffect(() => (hostId ? registerHost(hostId) : undefined), [hostId, registerHost]);
 
 	return (
 		<View style={styles.fill}>

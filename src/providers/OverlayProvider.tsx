@@ -47,7 +47,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 	return (
 		<OverlayActionsContext value={actions}>
 			<OverlayStateContext value={state}>
-				<OverlayHost>{children}</OverlayHost>
+				<OverlayHost isRoot>{children}</OverlayHost>
 			</OverlayStateContext>
 		</OverlayActionsContext>
 	);
