@@ -3,7 +3,7 @@ import { act, render, screen, userEvent, waitFor } from '@testing-library/react-
 import { AppState, Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from './App';
-import { buildBadges } from './test/factories/account';
+import { buildBadges, buildMe } from './test/factories/account';
 import { createErrorResponse, failConnection, FakeApi, neverRespond } from './test/fakeApi';
 import { PHONE_METRICS, renderApp, renderInApp } from './test/renderApp';
 import { TEST_CONFIG } from './test/stand-ins/services';
@@ -44,6 +44,21 @@ test('a failure to read the device offers a retry', async () => {
 	await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
 	expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
+});
+
+test('a failure to load an uncached account waits for a retry', async () => {
+	const api = new FakeApi().setReply('GET /me', createErrorResponse(500, 'internal'));
+	const { user } = await renderApp({
+		api,
+		configureServices: ({ database }) => database.runStatement('DELETE FROM cached_queries'),
+	});
+	const retryButton = await screen.findByRole('button', { name: 'Try again' });
+	api.setReply('GET /me', buildMe());
+
+	await user.press(retryButton);
+
+	expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
+	expect(api.getRequests('GET /me')).toHaveLength(2);
 });
 
 test.each([

@@ -21,6 +21,8 @@ export function useMe(): UseQueryResult<Me> {
 		queryKey: accountKeys.me,
 		queryFn: () => readData(api.GET('/me')),
 		enabled: isSignedIn,
+		// The error screen also observes this query, and a retry on mount would unmount it in a loop.
+		retryOnMount: false,
 		// No screen opens offline without it.
 		meta: { persistence: 'pinned' },
 	});
