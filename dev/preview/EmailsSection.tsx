@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { createToolsClient, TOOLS_PATH } from '../toolsClient';
 
 const POLL_INTERVAL_MS = 1000;
-const MAX_EMAIL_COUNT = 5;
+const MAX_EMAIL_COUNT = 3;
 
 export function EmailsSection(): ReactElement {
 	const { data: emails = [], isError } = useQuery({

@@ -48,7 +48,13 @@ export function Preview(): ReactElement {
 	return (
 		<div className="preview">
 			<main>
-				{appUrl && <iframe title="Hallnote" src={appUrl} style={{ ...screenStyle, scale }} />}
+				{appUrl && (
+					<iframe
+						title="Hallnote"
+						src={appUrl}
+						style={{ ...screenStyle, transform: `scale(${scale})` }}
+					/>
+				)}
 			</main>
 			<aside>
 				<header>
@@ -69,8 +75,8 @@ export function Preview(): ReactElement {
 						<button onClick={() => restartApp()}>Restart app</button>
 					</div>
 				</section>
-				<LinksSection onOpenLink={restartApp} />
 				<EmailsSection />
+				<LinksSection onOpenLink={restartApp} />
 			</aside>
 		</div>
 	);

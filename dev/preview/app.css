@@ -14,6 +14,9 @@ input,
 textarea {
 	outline: none;
 }
+textarea {
+	field-sizing: content;
+}
 
 /* The insets of a phone with a notch, or of one with a home button if the window is short. */
 .system-bars {

@@ -1,16 +1,14 @@
 import type { Database as SqlJsDatabase } from 'sql.js';
 import type { Database, SqlValue } from '../../src/services/database';
 
-/** Runs the app's SQL on sql.js. `onWrite` lets the caller save the database after a change. */
-export function createSqlJsDatabase(connection: SqlJsDatabase, onWrite?: () => void): Database {
+/** Runs the app's SQL on sql.js. */
+export function createSqlJsDatabase(connection: SqlJsDatabase): Database {
 	return {
 		async executeScript(sql) {
 			connection.exec(sql);
-			onWrite?.();
 		},
 		async runStatement(sql, parameters = []) {
 			connection.run(sql, parameters);
-			onWrite?.();
 		},
 		async selectRows<Row>(sql: string, parameters: SqlValue[] = []) {
 			const statement = connection.prepare(sql, parameters);

@@ -32,14 +32,14 @@ test.describe('the panel', () => {
 	});
 
 	test('signs a test login in with one click', async ({ page }) => {
-		await page.getByRole('button', { name: 'Yuna' }).click();
+		await page.getByRole('button', { name: 'Sora' }).click();
 
 		await expect(page.frameLocator('iframe').getByRole('tab', { name: 'Vote' })).toBeVisible();
 	});
 
 	test('replaces the signed-in account with another test login', async ({ page }) => {
 		const app = page.frameLocator('iframe');
-		await page.getByRole('button', { name: 'Yuna' }).click();
+		await page.getByRole('button', { name: 'Sora' }).click();
 		await app.getByRole('tab', { name: 'Vote' }).waitFor();
 
 		await page.getByRole('button', { name: 'Moderator' }).click();
@@ -49,12 +49,12 @@ test.describe('the panel', () => {
 
 	test('takes the app offline', async ({ page }) => {
 		const app = page.frameLocator('iframe');
-		await page.getByRole('button', { name: 'Yuna' }).click();
+		await page.getByRole('button', { name: 'Sora' }).click();
 		await app.getByRole('tab', { name: 'Vote' }).waitFor();
 
 		await page.getByLabel('Network').selectOption('Offline');
 
-		await expect(app.getByText('Offline.')).toBeVisible();
+		await expect(app.getByText('Offline.', { exact: true })).toBeVisible();
 	});
 
 	test('shows the code of a received email', async ({ page, tools }) => {
