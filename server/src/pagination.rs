@@ -77,17 +77,20 @@ impl PageQuery {
 pub struct Page<T> {
     pub items: Vec<T>,
     /// Null on the last page.
-    #[schema(value_type = Option<String>, required)]
-    pub next_cursor: Option<Cursor>,
+    #[schema(required)]
+    pub next_cursor: Option<String>,
 }
 
 impl<T> Page<T> {
     /// Builds a page from the result of a query with `LIMIT FETCH_LIMIT`.
-    pub fn from_rows(mut rows: Vec<T>, get_cursor: impl Fn(&T) -> Cursor) -> Self {
+    pub fn from_rows<C: Into<String>>(mut rows: Vec<T>, get_cursor: impl Fn(&T) -> C) -> Self {
         let has_next_page = rows.len() > PAGE_SIZE;
         rows.truncate(PAGE_SIZE);
         Self {
-            next_cursor: rows.last().filter(|_| has_next_page).map(get_cursor),
+            next_cursor: rows
+                .last()
+                .filter(|_| has_next_page)
+                .map(|row| get_cursor(row).into()),
             items: rows,
         }
     }
@@ -134,6 +137,8 @@ mod tests {
 
     #[test]
     fn next_cursor_names_the_last_returned_row() {
-        assert_eq!(build_page(21).next_cursor.unwrap().id, Uuid::from_u128(20));
+        let cursor = Cursor::try_from(build_page(21).next_cursor.unwrap());
+
+        assert_eq!(cursor.unwrap().id, Uuid::from_u128(20));
     }
 }
