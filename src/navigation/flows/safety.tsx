@@ -1,3 +1,6 @@
+import { BlockedUsersScreen } from '../../screens/safety/BlockedUsersScreen';
+import { Stack } from '../Stack';
+
 export type SafetyParamList = {
 	Report: {
 		targetType: 'post' | 'comment' | 'ask' | 'answer' | 'message' | 'user';
@@ -11,4 +14,4 @@ export type SafetyParamList = {
 	Anonymity: undefined;
 };
 
-export const safetyScreens = <></>;
+export const safetyScreens = <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />;

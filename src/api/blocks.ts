@@ -1,0 +1,43 @@
+import {
+	useInfiniteQuery,
+	useMutation,
+	type UseMutationResult,
+	useQueryClient,
+} from '@tanstack/react-query';
+import { useApi } from './ApiContext';
+import { readData } from './client';
+import { KEYSET_PAGINATION, type PagedQuery } from './pagination';
+import type { Schemas } from './types';
+
+export type PublicProfile = Schemas['PublicProfile'];
+
+export function useBlockedStudents(): PagedQuery<PublicProfile> {
+	const api = useApi();
+	return useInfiniteQuery({
+		...KEYSET_PAGINATION,
+		queryKey: ['blocks'],
+		queryFn: ({ pageParam: cursor }) =>
+			readData(api.GET('/blocks', { params: { query: { cursor } } })),
+	});
+}
+
+export function useSetBlocked(): UseMutationResult<
+	unknown,
+	Error,
+	{ studentId: string; isBlocked: boolean }
+> {
+	const api = useApi();
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn: ({ studentId, isBlocked }) => {
+			const options = { params: { path: { id: studentId } } };
+			return readData(
+				isBlocked ? api.PUT('/blocks/{id}', options) : api.DELETE('/blocks/{id}', options),
+			);
+		},
+		// A block changes every tab.
+		onSuccess: () => {
+			void queryClient.invalidateQueries();
+		},
+	});
+}
