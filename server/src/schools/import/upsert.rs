@@ -9,7 +9,7 @@ use super::{
     records::{SchoolKind, SchoolRecord},
 };
 
-const BATCH_SIZE: usize = 2000;
+const BATCH_SIZE: usize = 500;
 
 #[derive(Debug, Default, PartialEq, Eq)]
 pub struct ImportSummary {

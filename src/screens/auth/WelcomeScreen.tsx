@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { GradientFill } from '../../components/GradientFill';
+import { HallnoteMark } from '../../components/HallnoteMark';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { WelcomeNotes } from './WelcomeNotes';
+
+/** Below this height in dp, the full layout would push the buttons off the screen. */
+const FULL_LAYOUT_MIN_HEIGHT = 780;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+	const { t } = useTranslation(['auth', 'common']);
+	const insets = useSafeAreaInsets();
+	const isCompact = useSafeAreaFrame().height < FULL_LAYOUT_MIN_HEIGHT;
+
+	return (
+		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+			<GradientFill color="blue" />
+			<FocusedStatusBar isOnDarkSurface />
+			<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+				<View style={styles.brand}>
+					<HallnoteMark size={34} />
+					<AppText variant="title" color="onPrimary">
+						{t('common:appName')}
+					</AppText>
+				</View>
+				<WelcomeNotes noteCount={isCompact ? 2 : 3} />
+				<View style={styles.pitch}>
+					<AppText role="heading" variant={isCompact ? 'headline' : 'display'} color="onPrimary">
+						{t('welcome.title')}
+					</AppText>
+					<AppText color="onPrimary">{t('welcome.message')}</AppText>
+				</View>
+				<View style={styles.actions}>
+					<Button
+						variant="paper"
+						icon="email-outline"
+						label={t('welcome.continueWithEmail')}
+						onPress={() => navigation.navigate('EmailSignIn')}
+					/>
+				</View>
+			</ScrollView>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	screen: { flex: 1 },
+	content: { flexGrow: 1, paddingVertical: spacing.lg, paddingHorizontal: spacing.xl },
+	brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+	pitch: { gap: spacing.md },
+	actions: { gap: spacing.md, marginTop: spacing.xl },
+});
