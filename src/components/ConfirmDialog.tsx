@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { FLOATING_SHADOW, radii, spacing, useAppTheme } from '../theme';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
+import { Headline } from './Headline';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Scrim } from './Scrim';
@@ -52,17 +52,8 @@ export function ConfirmDialog({
 			>
 				<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
 					{icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'info'} size={56} />}
-					<View style={styles.group}>
-						<AppText role="heading" variant="heading" align="center">
-							{title}
-						</AppText>
-						{!!message && (
-							<AppText color="supportingText" align="center">
-								{message}
-							</AppText>
-						)}
-					</View>
-					<View style={styles.group}>
+					<Headline title={title} message={message} titleVariant="heading" />
+					<View style={styles.buttons}>
 						<Button
 							label={confirmLabel}
 							variant={isDestructive ? 'danger' : 'primary'}
@@ -90,6 +81,6 @@ const styles = StyleSheet.create({
 		borderRadius: radii.xl,
 		boxShadow: FLOATING_SHADOW,
 	},
-	content: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
-	group: { alignSelf: 'stretch', gap: spacing.sm },
+	content: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
+	buttons: { alignSelf: 'stretch', gap: spacing.sm },
 });

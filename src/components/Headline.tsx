@@ -5,13 +5,14 @@ import { AppText } from './AppText';
 interface HeadlineProps {
 	title: string;
 	message?: string;
+	titleVariant?: 'title' | 'heading';
 }
 
 /** A centered title with a supporting sentence. */
-export function Headline({ title, message }: HeadlineProps): ReactElement {
+export function Headline({ title, message, titleVariant = 'title' }: HeadlineProps): ReactElement {
 	return (
 		<View style={styles.headline}>
-			<AppText role="heading" variant="title" align="center">
+			<AppText role="heading" variant={titleVariant} align="center">
 				{title}
 			</AppText>
 			{!!message && (

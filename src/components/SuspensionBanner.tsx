@@ -23,16 +23,18 @@ export function SuspensionBanner({
 	const { formatDateTime } = useFormatters();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const date = endsAt && formatDateTime(endsAt);
+	const title = date ? t('suspended.titleUntil', { date }) : t('suspended.titleIndefinite');
+	const message = t('suspended.message', { reason });
 
 	return (
 		<>
-			<PressableScale onPress={() => setIsSheetOpen(true)}>
+			<PressableScale aria-label={`${title} ${message}`} onPress={() => setIsSheetOpen(true)}>
 				<Notice
 					isCompact
 					tone="error"
 					icon="pause-octagon-outline"
-					title={date ? t('suspended.titleUntil', { date }) : t('suspended.titleIndefinite')}
-					message={t('suspended.message', { reason })}
+					title={title}
+					message={message}
 				/>
 			</PressableScale>
 			<Sheet

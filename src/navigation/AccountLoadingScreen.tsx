@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useMe } from '../api/account';
 import { Button } from '../components/Button';
 import { FocusedStatusBar } from '../components/FocusedStatusBar';
-import { FormScreen } from '../components/FormScreen';
 import { GradientFill } from '../components/GradientFill';
 import { HallnoteMark } from '../components/HallnoteMark';
+import { HeaderlessScreen } from '../components/HeaderlessScreen';
 import { QueryFallback } from '../components/QueryFallback';
 import { useAppDispatch } from '../store/hooks';
 import { signOut } from '../store/sessionThunks';
@@ -21,10 +21,10 @@ export function AccountLoadingScreen(): ReactElement {
 
 	if (query.isError || query.isPaused) {
 		return (
-			<FormScreen backButton="none">
+			<HeaderlessScreen>
 				<QueryFallback query={query} skeleton={<View />} />
 				<Button label={t('signOut')} variant="text" onPress={() => dispatch(signOut())} />
-			</FormScreen>
+			</HeaderlessScreen>
 		);
 	}
 	return (

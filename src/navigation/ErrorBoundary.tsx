@@ -1,10 +1,7 @@
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '../components/EmptyState';
-import { ScrollContent } from '../components/ScrollContent';
-import { useAppTheme } from '../theme';
+import { HeaderlessScreen } from '../components/HeaderlessScreen';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
 	onError(): void;
@@ -37,24 +34,16 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
 function ErrorFallback({ onReset }: { onReset(): void }): ReactElement {
 	const { t } = useTranslation();
-	const { colors, dark } = useAppTheme();
 
 	return (
-		<SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
-			<StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-			<ScrollContent>
-				<EmptyState
-					emoji="🩹"
-					color="rose"
-					title={t('crash.title')}
-					message={t('crash.message')}
-					action={{ label: t('crash.action'), onPress: onReset }}
-				/>
-			</ScrollContent>
-		</SafeAreaView>
+		<HeaderlessScreen>
+			<EmptyState
+				emoji="🩹"
+				color="rose"
+				title={t('crash.title')}
+				message={t('crash.message')}
+				action={{ label: t('crash.action'), onPress: onReset }}
+			/>
+		</HeaderlessScreen>
 	);
 }
-
-const styles = StyleSheet.create({
-	screen: { flex: 1 },
-});
