@@ -53,6 +53,8 @@ begin
     return (
         select author_grade from students
         where school_id = author_school_id and grade = author_grade
+        -- Without an order that the index provides, the limit makes the planner scan the table.
+        order by class_no
         offset 2 limit 1
     );
 end

@@ -8,8 +8,9 @@ use crate::{
     students::{Gender, PublicProfile},
 };
 
-/// The draw weighs a uniform sample of this many friends, and counts at most `MAX_COUNTED_VOTES`
-/// votes for each, so that it reads few rows however many friends and votes there are.
+// These limits keep the cost of a draw independent of the number of friends and votes. The scan of
+// friends starts at a random ID and wraps around; the candidates are a random sample of it.
+const MAX_SCANNED_FRIENDS: i64 = 100;
 const CANDIDATE_COUNT: i64 = 10;
 const MAX_COUNTED_VOTES: i64 = 15;
 
@@ -83,8 +84,15 @@ pub async fn find_voter(
                        ) as recent_votes
                    ))::poll_candidate
                    from (
-                       select friend_id, random() as sort_key from friendships
-                       where user_id = $1 order by sort_key
+                       select friend_id, random() as sort_key from (
+                           (select friend_id from friendships
+                            where user_id = $1 and friend_id >= $6 order by friend_id limit $7)
+                           union all
+                           (select friend_id from friendships
+                            where user_id = $1 and friend_id < $6 order by friend_id limit $7)
+                           limit $7
+                       ) as scanned
+                       order by sort_key
                    ) as shuffled
                    join students friend on friend.id = friend_id
                    order by sort_key
@@ -98,6 +106,8 @@ pub async fn find_voter(
         now,
         CANDIDATE_COUNT,
         MAX_COUNTED_VOTES,
+        Uuid::new_v4(),
+        MAX_SCANNED_FRIENDS,
     )
     .fetch_optional(connection)
     .await?;

@@ -64,6 +64,21 @@ async fn options_are_four_distinct_friends(pool: PgPool) {
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
+async fn options_come_from_the_whole_of_a_long_friend_list(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (voter, _) = create_voter(&app, 200).await;
+    let mut poll = voter.get_json("/votes/next").await;
+    let mut shown_ids = HashSet::new();
+
+    for _ in 0..80 {
+        shown_ids.extend(list_option_ids(&poll));
+        poll = skip_poll(&voter, &poll).await.expect_json();
+    }
+
+    assert!(shown_ids.len() > 120, "friends shown: {}", shown_ids.len());
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
 async fn concurrent_first_requests_get_the_same_poll(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let (voter, _) = create_voter(&app, 8).await;
