@@ -1,4 +1,5 @@
-import { BlankTabScreen } from '../BlankScreens';
+import { InboxScreen } from '../../screens/inbox/InboxScreen';
+import { ReceivedVoteScreen } from '../../screens/inbox/ReceivedVoteScreen';
 import { Stack } from '../Stack';
 
 export type InboxParamList = {
@@ -6,6 +7,6 @@ export type InboxParamList = {
 	ReceivedVote: { voteId: string };
 };
 
-export const inboxTabScreens = <Stack.Screen name="Inbox" component={BlankTabScreen} />;
+export const inboxTabScreens = <Stack.Screen name="Inbox" component={InboxScreen} />;
 
-export const inboxScreens = <></>;
+export const inboxScreens = <Stack.Screen name="ReceivedVote" component={ReceivedVoteScreen} />;

@@ -1,8 +1,8 @@
-import { BlankTabScreen } from '../BlankScreens';
+import { VoteScreen } from '../../screens/vote/VoteScreen';
 import { Stack } from '../Stack';
 
 export type VoteParamList = {
 	Vote: undefined;
 };
 
-export const voteTabScreens = <Stack.Screen name="Vote" component={BlankTabScreen} />;
+export const voteTabScreens = <Stack.Screen name="Vote" component={VoteScreen} />;

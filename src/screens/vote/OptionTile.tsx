@@ -1,0 +1,77 @@
+import { type ReactElement, type RefObject, useRef } from 'react';
+import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { PressableScale } from '../../components/PressableScale';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useTransitionProgress } from '../../hooks/useTransitionProgress';
+import { radii, spacing, useAppTheme } from '../../theme';
+import type { PollLayout } from './pollLayouts';
+
+interface OptionTileProps {
+	friend: Schemas['PublicProfile'];
+	layout: PollLayout;
+	isSelected: boolean;
+	isDimmed: boolean;
+	disabled: boolean;
+	onPress(tileRef: RefObject<View | null>): void;
+}
+
+const SPINNER_DELAY_MS = 600;
+
+export function OptionTile({
+	friend,
+	layout,
+	isSelected,
+	onPress,
+	...pressableProps
+}: OptionTileProps): ReactElement {
+	const { colors } = useAppTheme();
+	const tileRef = useRef<View>(null);
+	const fillOpacity = useTransitionProgress(isSelected);
+	const isSlow = useDebouncedValue(isSelected, SPINNER_DELAY_MS) && isSelected;
+
+	return (
+		<View ref={tileRef} collapsable={false} style={styles.cell}>
+			<PressableScale
+				{...pressableProps}
+				aria-label={friend.nickname}
+				aria-busy={isSelected}
+				onPress={() => onPress(tileRef)}
+				style={[styles.tile, layout.optionStyle, { backgroundColor: colors.paper }]}
+			>
+				<Animated.View
+					style={[StyleSheet.absoluteFill, { backgroundColor: colors.coin, opacity: fillOpacity }]}
+				/>
+				<Avatar nickname={friend.nickname} avatarUrl={friend.avatarUrl} size={layout.avatarSize} />
+				<AppText
+					variant={layout.nicknameVariant}
+					color="paperText"
+					align="center"
+					style={styles.nickname}
+				>
+					{friend.nickname}
+				</AppText>
+				{isSlow && <ActivityIndicator aria-hidden color={colors.onCoin} style={styles.spinner} />}
+			</PressableScale>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	// More than a third and less than half of the row, so that the tiles wrap in pairs.
+	cell: { flexGrow: 1, width: '40%' },
+	tile: {
+		flexGrow: 1,
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: 6,
+		paddingVertical: 6,
+		paddingHorizontal: spacing.sm,
+		borderRadius: radii.lg,
+		overflow: 'hidden',
+	},
+	nickname: { flexShrink: 1, maxWidth: '100%' },
+	spinner: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});
