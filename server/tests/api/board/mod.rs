@@ -1,1 +1,11 @@
-
+mod access;
+mod anonymity;
+mod comments;
+mod feed;
+pub mod helpers;
+mod likes;
+mod limits;
+mod photos;
+mod posts;
+mod pseudonyms;
+mod visibility;

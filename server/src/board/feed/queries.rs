@@ -1,0 +1,114 @@
+//! Each list has a statement of its own, so that its prepared plan uses the matching index.
+
+use chrono::NaiveDate;
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::schemas::UpcomingDate;
+use crate::{
+    board::posts::{queries::VisiblePost, schemas::PostCategory},
+    pagination::{Cursor, FETCH_LIMIT},
+};
+
+const MAX_UPCOMING_DATE_COUNT: i64 = 10;
+
+pub async fn list_all_posts(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    upper_bound: Cursor,
+) -> sqlx::Result<Vec<VisiblePost>> {
+    sqlx::query_scalar!(
+        r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
+           where (created_at, id) < ($2, $3)
+           order by created_at desc, id desc limit $4"#,
+        viewer_id,
+        upper_bound.timestamp,
+        upper_bound.id,
+        FETCH_LIMIT,
+    )
+    .fetch_all(pool)
+    .await
+}
+
+pub async fn list_category_posts(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    category: PostCategory,
+    upper_bound: Cursor,
+) -> sqlx::Result<Vec<VisiblePost>> {
+    sqlx::query_scalar!(
+        r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
+           where category = $2 and (created_at, id) < ($3, $4)
+           order by created_at desc, id desc limit $5"#,
+        viewer_id,
+        category as PostCategory,
+        upper_bound.timestamp,
+        upper_bound.id,
+        FETCH_LIMIT,
+    )
+    .fetch_all(pool)
+    .await
+}
+
+pub async fn list_own_posts(
+    pool: &PgPool,
+    author_id: Uuid,
+    upper_bound: Cursor,
+) -> sqlx::Result<Vec<VisiblePost>> {
+    sqlx::query_scalar!(
+        r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
+           where is_author and (created_at, id) < ($2, $3)
+           order by created_at desc, id desc limit $4"#,
+        author_id,
+        upper_bound.timestamp,
+        upper_bound.id,
+        FETCH_LIMIT,
+    )
+    .fetch_all(pool)
+    .await
+}
+
+/// Scans one school's posts, newest first, until the page is full. It matches substrings, because
+/// Korean attaches particles to words and most Korean words are too short for a trigram index.
+pub async fn search_posts(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    words: &[String],
+    upper_bound: Cursor,
+) -> sqlx::Result<Vec<VisiblePost>> {
+    sqlx::query_scalar!(
+        r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
+           where (created_at, id) < ($3, $4) and not exists (
+               select from unnest($2::text[]) word
+               where strpos(lower(title || ' ' || body), lower(word)) = 0
+           )
+           order by created_at desc, id desc limit $5"#,
+        viewer_id,
+        words,
+        upper_bound.timestamp,
+        upper_bound.id,
+        FETCH_LIMIT,
+    )
+    .fetch_all(pool)
+    .await
+}
+
+pub async fn list_upcoming_dates(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    today: NaiveDate,
+) -> sqlx::Result<Vec<UpcomingDate>> {
+    sqlx::query_as!(
+        UpcomingDate,
+        r#"select id as "post_id!", category as "category!: PostCategory", title as "title!",
+               event_date as "event_date!"
+           from find_visible_posts($1)
+           where event_date >= $2
+           order by event_date, created_at, id limit $3"#,
+        viewer_id,
+        today,
+        MAX_UPCOMING_DATE_COUNT,
+    )
+    .fetch_all(pool)
+    .await
+}
