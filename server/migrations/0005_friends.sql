@@ -76,16 +76,6 @@ returns relationship language sql stable as $$
     end::relationship
 $$;
 
-create function count_mutual_friends(viewer_id uuid, student_id uuid)
-returns bigint language sql stable as $$
-    select count(*) from (
-        select friend_id from friendships where user_id = student_id
-        intersect
-        select friend_id from friendships where user_id = viewer_id
-    ) as mutual_friends
-    join students on students.id = friend_id
-$$;
-
 create type schoolmate_profile as (
     id uuid,
     nickname text,
@@ -105,7 +95,13 @@ language sql stable as $$
             and (student.grade, student.class_no) = (viewer.grade, viewer.class_no),
         (student.id, student.nickname, student.nickname_key, student.avatar_id,
             get_relationship(viewer_id, student.id),
-            count_mutual_friends(viewer_id, student.id))::schoolmate_profile
+            -- In a FILTER clause, the viewer's friends are hashed once for all rows.
+            (select count(*) filter (where friend_id in (
+                select friend_id from friendships
+                join students on students.id = friend_id
+                where user_id = viewer_id
+            )) from friendships where user_id = student.id)
+        )::schoolmate_profile
     from students viewer
     join students student using (school_id)
     where viewer.id = viewer_id
