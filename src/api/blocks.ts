@@ -1,9 +1,11 @@
 import {
+	matchQuery,
 	useInfiniteQuery,
 	useMutation,
 	type UseMutationResult,
 	useQueryClient,
 } from '@tanstack/react-query';
+import { accountKeys } from './account';
 import { useApi } from './ApiContext';
 import { readData } from './client';
 import { KEYSET_PAGINATION, type PagedQuery } from './pagination';
@@ -35,9 +37,15 @@ export function useSetBlocked(): UseMutationResult<
 				isBlocked ? api.PUT('/blocks/{id}', options) : api.DELETE('/blocks/{id}', options),
 			);
 		},
-		// A block changes every tab.
-		onSuccess: () => {
-			void queryClient.invalidateQueries();
+		onSuccess: (_, { isBlocked }) => {
+			if (isBlocked) {
+				// Any tab may hold the student's content, and an invalidated query stays readable offline.
+				void queryClient.resetQueries({
+					predicate: (query) => !matchQuery({ queryKey: accountKeys.me }, query),
+				});
+			} else {
+				void queryClient.invalidateQueries();
+			}
 		},
 	});
 }

@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useBadges } from '../../api/account';
 import type { Schoolmate } from '../../api/friends';
 import { TEXT_LIMITS } from '../../api/textLimits';
+import type { SheetAction } from '../../components/ActionSheet';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useShareInvite } from '../../hooks/useShareInvite';
 import type { FriendsSection } from '../../navigation/flows/friends';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -17,7 +20,8 @@ import { SearchResults } from './SearchResults';
 import { StudentActionSheet } from './StudentActionSheet';
 
 export function FriendsScreen({ route, navigation }: ScreenProps<'Friends'>): ReactElement {
-	const { t } = useTranslation('friends');
+	const { t } = useTranslation(['friends', 'safety']);
+	const shareInvite = useShareInvite();
 	const requestCount = useBadges().data?.friendRequestCount ?? 0;
 	// Fixed on mount, so that answering the last request does not switch the section.
 	const [defaultSection] = useState<FriendsSection>(requestCount > 0 ? 'requests' : 'friends');
@@ -26,6 +30,15 @@ export function FriendsScreen({ route, navigation }: ScreenProps<'Friends'>): Re
 	const isSearching = searchText.trim() !== '';
 	// The student stays set while the sheet closes, since its action runs after that.
 	const [sheet, setSheet] = useState<{ student: Schoolmate; isOpen: boolean }>();
+
+	const menuActions: SheetAction[] = [
+		{ label: t('inviteCard.action'), icon: 'share-variant-outline', onPress: shareInvite },
+		{
+			label: t('safety:blocked.title'),
+			icon: 'account-cancel-outline',
+			onPress: () => navigation.navigate('BlockedUsers'),
+		},
+	];
 
 	function openSheet(student: Schoolmate): void {
 		setSheet({ student, isOpen: true });
@@ -47,7 +60,7 @@ export function FriendsScreen({ route, navigation }: ScreenProps<'Friends'>): Re
 	}
 
 	return (
-		<Screen title={t('title')}>
+		<Screen title={t('title')} headerActions={<OverflowMenu actions={menuActions} />}>
 			<View style={styles.controls}>
 				<SearchField
 					label={t('search.label')}
