@@ -3,10 +3,11 @@ use std::time::Duration;
 use anyhow::Context;
 use clap::Args;
 use sqlx::{
-    PgPool,
+    PgPool, PgTransaction,
     migrate::Migrator,
     postgres::{PgConnectOptions, PgPoolOptions},
 };
+use uuid::Uuid;
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
 
@@ -42,6 +43,15 @@ impl DatabaseConfig {
 
 pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
     MIGRATOR.run(pool).await.context("migration failed")
+}
+
+/// Starts a transaction that holds the `users` row of `user_id`. Foreign key checks still pass.
+pub async fn lock_user(pool: &PgPool, user_id: Uuid) -> sqlx::Result<PgTransaction<'static>> {
+    let mut transaction = pool.begin().await?;
+    sqlx::query!("select from users where id = $1 for no key update", user_id)
+        .execute(&mut *transaction)
+        .await?;
+    Ok(transaction)
 }
 
 pub fn violates_constraint(error: &sqlx::Error, constraint_name: &str) -> bool {

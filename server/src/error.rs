@@ -71,6 +71,8 @@ pub enum ErrorCode {
     AlreadyDecided,
     #[error("the caller sent the target an interest in the last 7 days")]
     InterestAlreadySent,
+    #[error("the caller has the maximum number of muted words")]
+    TooManyMutedWords,
 
     #[error("the request body exceeds the size limit")]
     BodyTooLarge,
@@ -137,7 +139,7 @@ impl From<ErrorCode> for StatusCode {
             MethodNotAllowed => Self::METHOD_NOT_ALLOWED,
             AlreadyVerified | NicknameTaken | DuplicateVote | PollExpired | RoundLocked
             | HintUnavailable | AlreadyAnswered | AlreadyReported | AlreadyDecided
-            | InterestAlreadySent => Self::CONFLICT,
+            | InterestAlreadySent | TooManyMutedWords => Self::CONFLICT,
             BodyTooLarge | PhotoTooLarge => Self::PAYLOAD_TOO_LARGE,
             InvalidEmail | IncorrectCode | CodeExpired | InvalidPasskey | TextTooShort
             | TextTooLong | InvalidCharacters | TextBlocked | UnsupportedPhoto

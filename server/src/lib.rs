@@ -2,6 +2,7 @@
 
 pub mod account;
 pub mod anonymity;
+pub mod answers;
 pub mod asks;
 pub mod auth;
 pub mod billing;
@@ -28,6 +29,7 @@ pub mod language;
 pub mod links;
 pub mod mail;
 pub mod moderation;
+pub mod mutes;
 pub mod notifications;
 pub mod openapi;
 pub mod pagination;

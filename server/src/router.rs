@@ -17,6 +17,7 @@ const MAX_JSON_BODY_BYTES: usize = 256 * 1024;
 pub fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(crate::account::router())
+        .merge(crate::answers::router())
         .merge(crate::asks::router())
         .merge(crate::auth::router())
         .merge(crate::billing::router())
@@ -32,6 +33,7 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::interests::router())
         .merge(crate::links::router())
         .merge(crate::moderation::router())
+        .merge(crate::mutes::router())
         .merge(crate::notifications::router())
         .merge(crate::passkeys::router())
         .merge(crate::profile::router())

@@ -44,6 +44,16 @@ pub struct Balances {
     pub prime_coins: i32,
 }
 
+/// Locks the account, which serializes its purchases, and returns its coins.
+pub async fn lock_balance(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<i32> {
+    sqlx::query_scalar!(
+        "select coins from users where id = $1 for no key update",
+        user_id
+    )
+    .fetch_one(connection)
+    .await
+}
+
 /// Changes a balance and writes its ledger row in one statement. Refuses with 402, and changes
 /// nothing, if the balance would become negative.
 pub async fn apply_coin_transaction(

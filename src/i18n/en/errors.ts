@@ -49,6 +49,7 @@ const codes: Record<ErrorCode, string> = {
 	text_too_long: 'That’s too long. Try a shorter version.',
 	text_too_short: 'That’s too short. Add a little more.',
 	too_far_from_school: 'You need to be within 500 m of your school.',
+	too_many_muted_words: 'You can mute up to 100 words. Remove one first.',
 	unauthenticated: 'You’ve been signed out. Sign in again to continue.',
 	unsupported_photo: 'We can’t use that file. Choose a JPEG or PNG photo.',
 	upload_unavailable: 'That photo has expired. Remove it and add it again.',

@@ -49,6 +49,7 @@ const codes: Record<ErrorCode, string> = {
 	text_too_long: '너무 길어요. 조금 줄여 주세요.',
 	text_too_short: '너무 짧아요. 조금 더 써 주세요.',
 	too_far_from_school: '학교에서 500m 안에 있어야 해요.',
+	too_many_muted_words: '단어는 100개까지 숨길 수 있어요. 하나를 먼저 지워 주세요.',
 	unauthenticated: '로그아웃되었어요. 다시 로그인해 주세요.',
 	unsupported_photo: '사용할 수 없는 파일이에요. JPEG나 PNG 사진을 골라 주세요.',
 	upload_unavailable: '사진이 만료되었어요. 지우고 다시 추가해 주세요.',
