@@ -3,6 +3,7 @@ import { createQueryClient } from './api/queryClient';
 import { TokenManager } from './api/TokenManager';
 import { createUploadClient } from './api/uploads';
 import type { AppConfig } from './config';
+import { RealtimeClient } from './realtime/RealtimeClient';
 import type { Services } from './services';
 import { migrateDatabase } from './storage/database';
 import { loadPreferences, type Preferences } from './storage/preferences';
@@ -14,12 +15,13 @@ import { clearSession, restoreSession } from './store/sessionThunks';
 /** The objects that live as long as the app does. */
 export interface AppRuntime extends ThunkDependencies {
 	store: AppStore;
+	realtime: RealtimeClient;
 	initialPreferences: Preferences;
 }
 
 /** Creates the clients and the store, and fills them from the device. It sends no request. */
 export async function startRuntime(services: Services, { apiUrl }: AppConfig): Promise<AppRuntime> {
-	const { database, fetch, tokenStorage } = services;
+	const { database, fetch, openSocket, tokenStorage } = services;
 	const unauthorizedApi = createApiClient({ apiUrl, fetch });
 	const tokenManager = new TokenManager({
 		tokenStorage,
@@ -37,11 +39,12 @@ export async function startRuntime(services: Services, { apiUrl }: AppConfig): P
 		queryClient: createQueryClient(),
 	};
 	const store = createAppStore(dependencies);
+	const realtime = new RealtimeClient({ apiUrl, openSocket, tokenManager });
 
 	await migrateDatabase(database);
 	const initialPreferences = await loadPreferences(database);
 	await store.dispatch(restoreSession());
 	persistQueryCache(database, dependencies.queryClient, () => selectIsSignedIn(store.getState()));
 
-	return { ...dependencies, store, initialPreferences };
+	return { ...dependencies, store, realtime, initialPreferences };
 }

@@ -1,13 +1,8 @@
 import type { Tokens, TokenStorage } from '../services/tokenStorage';
 import { ApiError, hasErrorCode } from './errors';
 
-/** A third of the lifetime that the server gives an access token. */
-const FRESH_TOKEN_MAX_AGE_MS = 5 * 60_000;
-
 interface Session {
 	tokens: Tokens;
-	/** Device time at which `tokens` arrived, or 0 if they were loaded from storage. */
-	receivedAt: number;
 	pendingRefresh?: Promise<string>;
 }
 
@@ -34,14 +29,14 @@ export class TokenManager {
 	/** Resolves to whether the storage held a session. */
 	async loadSession(): Promise<boolean> {
 		const tokens = await this.options.tokenStorage.loadTokens();
-		this.session = tokens && { tokens, receivedAt: 0 };
+		this.session = tokens && { tokens };
 		return this.session !== null;
 	}
 
 	async startSession({ accessToken, refreshToken }: Tokens): Promise<void> {
 		const tokens = { accessToken, refreshToken };
 		await this.options.tokenStorage.saveTokens(tokens);
-		this.session = { tokens, receivedAt: Date.now() };
+		this.session = { tokens };
 	}
 
 	async endSession(): Promise<void> {
@@ -53,32 +48,26 @@ export class TokenManager {
 		return this.session?.tokens.refreshToken;
 	}
 
+	/** As `withAccessToken`, with the token as a header. Without a session, `send` gets no header. */
+	sendAuthorized<Result>(
+		send: (headers: Record<string, string>) => Promise<Result>,
+	): Promise<Result> {
+		return this.session
+			? this.withAccessToken((token) => send({ Authorization: `Bearer ${token}` }))
+			: send({});
+	}
+
 	/**
-	 * Resolves to a recently issued access token, for a client such as a WebSocket that cannot read
-	 * a 401. It compares the token's age, not `exp`, because the device clock can be wrong.
+	 * Calls `send` with the access token, and once more with a new one if the server refuses it.
+	 * Rejects if the session ends meanwhile, so that no result reaches the next account.
 	 */
-	async getAccessToken(): Promise<string> {
+	async withAccessToken<Result>(send: (accessToken: string) => Promise<Result>): Promise<Result> {
 		const { session } = this;
 		if (!session) {
 			throw createSessionEndedError();
 		}
-		const isFresh = Math.abs(Date.now() - session.receivedAt) < FRESH_TOKEN_MAX_AGE_MS;
-		return isFresh ? session.tokens.accessToken : this.refreshSession(session);
-	}
-
-	/**
-	 * Calls `send` with the authorization header, and once more with a new token after a 401.
-	 * Rejects if the session ends meanwhile, so that no result reaches the next account.
-	 */
-	async sendAuthorized<Result>(
-		send: (headers: Record<string, string>) => Promise<Result>,
-	): Promise<Result> {
-		const { session } = this;
-		if (!session) {
-			return send({});
-		}
 		const sendWithToken = async (token: string): Promise<Result> => {
-			const result = await send({ Authorization: `Bearer ${token}` });
+			const result = await send(token);
 			this.assertCurrentSession(session);
 			return result;
 		};
@@ -116,7 +105,6 @@ export class TokenManager {
 		});
 		this.assertCurrentSession(session);
 		session.tokens = { accessToken, refreshToken };
-		session.receivedAt = Date.now();
 		await tokenStorage.saveTokens(session.tokens);
 		return accessToken;
 	}

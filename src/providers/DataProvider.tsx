@@ -5,13 +5,14 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ApiContext } from '../api/ApiContext';
 import type { AppRuntime } from '../runtime';
 import { PreferencesProvider } from './PreferencesProvider';
+import { RealtimeProvider } from './RealtimeProvider';
 
 interface DataProviderProps {
 	runtime: AppRuntime;
 	children: ReactNode;
 }
 
-/** Provides the store, the query cache, the API clients and the preferences. */
+/** Provides the store, the query cache, the API clients, the socket and the preferences. */
 export function DataProvider({ runtime, children }: DataProviderProps): ReactElement {
 	const { networkStatus } = runtime.services;
 
@@ -31,7 +32,7 @@ export function DataProvider({ runtime, children }: DataProviderProps): ReactEle
 			<QueryClientProvider client={runtime.queryClient}>
 				<ApiContext value={runtime}>
 					<PreferencesProvider initialPreferences={runtime.initialPreferences}>
-						{children}
+						<RealtimeProvider runtime={runtime}>{children}</RealtimeProvider>
 					</PreferencesProvider>
 				</ApiContext>
 			</QueryClientProvider>

@@ -10,6 +10,7 @@ import type { NotificationService } from './notifications';
 import type { PasskeyService } from './passkeys';
 import type { PhotoService } from './photos';
 import type { SharingService } from './sharing';
+import type { OpenSocket } from './socket';
 import type { SplashScreenService } from './splashScreen';
 import type { TokenStorage } from './tokenStorage';
 import type { UuidService } from './uuid';
@@ -25,6 +26,7 @@ export interface Services {
 	location: LocationService;
 	networkStatus: NetworkStatusService;
 	notifications: NotificationService;
+	openSocket: OpenSocket;
 	passkeys: PasskeyService;
 	photos: PhotoService;
 	sharing: SharingService;

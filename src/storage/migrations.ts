@@ -12,4 +12,9 @@ export const MIGRATIONS: readonly string[] = [
 		data TEXT NOT NULL
 	);
 	CREATE INDEX cached_queries_by_priority ON cached_queries (is_pinned, updated_at);`,
+	`CREATE TABLE outbox (
+		id INTEGER PRIMARY KEY,
+		client_id TEXT NOT NULL UNIQUE,
+		entry TEXT NOT NULL
+	);`,
 ];

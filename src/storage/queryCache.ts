@@ -12,6 +12,8 @@ declare module '@tanstack/react-query' {
 		queryMeta: {
 			/** A `none` query is never written. A `pinned` query is the last to be evicted. */
 			persistence?: 'none' | 'pinned';
+			/** Returns the part of the query's data that is written. */
+			truncateData?: (data: unknown) => unknown;
 		};
 	}
 }
@@ -67,7 +69,8 @@ export function persistQueryCache(
 }
 
 async function saveQuery(database: Database, { queryHash, meta, state }: Query): Promise<void> {
-	const data = isInfiniteData(state.data) ? keepFirstPages(state.data) : state.data;
+	const truncateData = meta?.truncateData ?? keepFirstPages;
+	const data = truncateData(state.data);
 	// `queryHash` is the query key as JSON with sorted properties.
 	await database.runStatement(
 		'REPLACE INTO cached_queries (query_key, is_pinned, updated_at, data) VALUES (?, ?, ?, ?)',
@@ -90,10 +93,13 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
 	return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 }
 
-function keepFirstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+function keepFirstPages(data: unknown): unknown {
+	if (!isInfiniteData(data)) {
+		return data;
+	}
 	return {
-		pages: pages.slice(0, MAX_CACHED_PAGE_COUNT),
-		pageParams: pageParams.slice(0, MAX_CACHED_PAGE_COUNT),
+		pages: data.pages.slice(0, MAX_CACHED_PAGE_COUNT),
+		pageParams: data.pageParams.slice(0, MAX_CACHED_PAGE_COUNT),
 	};
 }
 

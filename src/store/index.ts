@@ -9,6 +9,7 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClients } from '../api/ApiContext';
 import type { Services } from '../services';
+import { outboxSlice } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
 
 /** The third argument of every thunk. */
@@ -17,7 +18,7 @@ export interface ThunkDependencies extends ApiClients {
 	queryClient: QueryClient;
 }
 
-const rootReducer = combineSlices(sessionSlice);
+const rootReducer = combineSlices(outboxSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;

@@ -1,8 +1,10 @@
 import type { Tokens } from '../services/tokenStorage';
 import { loadAccountFlags, saveAccountFlag } from '../storage/accountFlags';
 import { eraseAccountTables } from '../storage/database';
+import { loadOutbox } from '../storage/outbox';
 import { restoreQueryCache } from '../storage/queryCache';
 import type { AppThunk, ThunkDependencies } from '.';
+import { outboxLoaded } from './outboxSlice';
 import { accountFlagSet, selectHasAccountFlag, signedIn, signedOut } from './sessionSlice';
 
 /** Resumes the stored session from the device alone, without waiting for the network. */
@@ -10,6 +12,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
 	return async (dispatch, _getState, { services, queryClient, tokenManager }) => {
 		if (await tokenManager.loadSession()) {
 			await restoreQueryCache(services.database, queryClient);
+			dispatch(outboxLoaded(await loadOutbox(services.database)));
 			dispatch(signedIn({ accountFlags: await loadAccountFlags(services.database) }));
 		} else {
 			// An interrupted sign-out or a restored backup leaves rows without tokens.

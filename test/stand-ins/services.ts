@@ -44,6 +44,8 @@ export async function createTestServices(api: FakeApi) {
 		upload: jest.fn(({ url, headers, body, signal }) =>
 			fetch(new Request(url, { method: 'POST', headers, body, signal })),
 		),
+		// It never connects; `createChatBackend` supplies one that does.
+		openSocket: jest.fn().mockReturnValue({ send: jest.fn(), close: jest.fn() }),
 		billing: {
 			getStatus: mockResolved({ state: 'inactive', price: '₩3,900' }),
 			buy: mockResolved({ state: 'pending', price: '₩3,900' }),

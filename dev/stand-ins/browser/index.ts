@@ -1,5 +1,6 @@
 import type { Services } from '../../../src/services';
 import type { BillingService } from '../../../src/services/billing';
+import { openWebSocket } from '../../../src/services/socket';
 import { createToolsClient, TOOLS_PATH } from '../../toolsClient';
 import { createBillingStandIn } from '../billing';
 import { openDatabase } from './database';
@@ -34,6 +35,7 @@ export async function createBrowserServices(): Promise<Services> {
 		location,
 		networkStatus: createNetworkStatus(),
 		notifications,
+		openSocket: openWebSocket,
 		passkeys,
 		photos,
 		sharing,

@@ -6,6 +6,7 @@ import { getLocales } from 'react-native-localize';
 import { fetch } from 'whatwg-fetch';
 
 import type { Services } from '..';
+import { openWebSocket } from '../socket';
 import { uploadWithProgress } from '../uploadWithProgress';
 import { billing } from './billing';
 import { openDatabase } from './database';
@@ -29,6 +30,7 @@ export function createNativeServices(): Services {
 		location,
 		networkStatus: createNetworkStatusService(),
 		notifications: createNotificationService(),
+		openSocket: openWebSocket,
 		passkeys,
 		photos,
 		sharing,
