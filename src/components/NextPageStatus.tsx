@@ -1,4 +1,3 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -7,10 +6,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 
 interface NextPageStatusProps {
-	query: Pick<
-		UseInfiniteQueryResult<unknown, unknown>,
-		'isFetchingNextPage' | 'isFetchNextPageError' | 'fetchNextPage'
-	>;
+	/** An infinite query, or an object that reports the same states. */
+	query: { isFetchingNextPage: boolean; isFetchNextPageError: boolean; fetchNextPage(): unknown };
 }
 
 export function NextPageStatus({ query }: NextPageStatusProps): ReactElement | null {

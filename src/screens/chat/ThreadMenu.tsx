@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { chatKeys } from '../../api/chatKeys';
+import type { ThreadDetails } from '../../api/threads';
+import { OverflowMenu } from '../../components/OverflowMenu';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBlockStudent } from '../../hooks/useBlockStudent';
+
+interface ThreadMenuProps {
+	thread: ThreadDetails;
+	/** Called before the screen closes. */
+	onBlocked(): void;
+}
+
+export function ThreadMenu({ thread: { id, peer }, onBlocked }: ThreadMenuProps): ReactElement {
+	const { t } = useTranslation('chat');
+	const navigation = useAppNavigation();
+	const queryClient = useQueryClient();
+	const blockStudent = useBlockStudent();
+	const { nickname } = peer;
+
+	async function blockPeer(): Promise<void> {
+		if (await blockStudent(peer)) {
+			onBlocked();
+			navigation.goBack();
+			queryClient.removeQueries({ queryKey: chatKeys.history(id) });
+		}
+	}
+
+	return (
+		<OverflowMenu
+			title={nickname}
+			actions={[
+				{
+					label: t('thread.report', { nickname }),
+					icon: 'flag-outline',
+					onPress: () =>
+						navigation.navigate('Report', { targetType: 'user', targetId: peer.id, author: peer }),
+				},
+				{
+					label: t('thread.block', { nickname }),
+					icon: 'cancel',
+					isDestructive: true,
+					onPress: blockPeer,
+				},
+			]}
+		/>
+	);
+}
