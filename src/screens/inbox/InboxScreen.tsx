@@ -70,7 +70,10 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
 						color="rose"
 						title={t('empty.title')}
 						message={t('empty.message')}
-						action={{ label: t('empty.action'), onPress: () => navigation.navigate('Friends') }}
+						action={{
+							label: t('empty.action'),
+							onPress: () => navigation.navigate('Friends', { section: 'discover' }),
+						}}
 					/>
 				}
 				onRefresh={() => Promise.all([summaryQuery.refetch(), badgesQuery.refetch()])}

@@ -5,10 +5,12 @@ import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FriendSuggestions } from '../../components/FriendSuggestions';
 import { Headline } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useShareInvite } from '../../hooks/useShareInvite';
 import { radii, spacing, useAppTheme } from '../../theme';
 
 interface NeedsFriendsViewProps {
@@ -25,6 +27,7 @@ export function NeedsFriendsView({
 	const { t } = useTranslation('vote', { keyPrefix: 'needsFriends' });
 	const { colors } = useAppTheme();
 	const navigation = useAppNavigation();
+	const shareInvite = useShareInvite();
 	const missingCount = requiredFriendCount - friends.length;
 
 	return (
@@ -44,8 +47,18 @@ export function NeedsFriendsView({
 					title={t(friends.length === 0 ? 'titleWithoutFriends' : 'title', { count: missingCount })}
 					message={t('message', { count: requiredFriendCount })}
 				/>
-				<Button label={t('addFriends')} onPress={() => navigation.navigate('Friends')} />
+				<Button
+					label={t('addFriends')}
+					onPress={() => navigation.navigate('Friends', { section: 'discover' })}
+				/>
+				<Button
+					label={t('shareInvite')}
+					icon="share-variant-outline"
+					variant="secondary"
+					onPress={shareInvite}
+				/>
 			</Card>
+			<FriendSuggestions maxCount={5} />
 		</ScrollContent>
 	);
 }
