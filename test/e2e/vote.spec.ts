@@ -18,9 +18,9 @@ test('acceptance 3: a vote earns 5 coins, recorded in the ledger', async ({
 }) => {
 	const voter = await createStudent({ friendCount: 4 });
 	const phone = await openApp(voter);
-	await phone.tapButton('Got it');
 
 	await phone.tapButton(voter.friends[0].nickname);
+	await phone.tapButton('Send my vote');
 
 	await expect(phone.page.getByRole('button', { name: '5 coins', exact: true })).toBeVisible();
 	const { rows } = await database.query(
@@ -33,9 +33,9 @@ test('acceptance 3: a vote earns 5 coins, recorded in the ledger', async ({
 test('acceptance 4: a vote earns a Prime member 10 coins', async ({ createStudent, openApp }) => {
 	const voter = await createStudent({ friendCount: 4, isPrime: true, coins: 20 });
 	const phone = await openApp(voter);
-	await phone.tapButton('Got it');
 
 	await phone.tapButton(voter.friends[0].nickname);
+	await phone.tapButton('Send my vote');
 
 	await expect(phone.page.getByRole('button', { name: '30 coins', exact: true })).toBeVisible();
 });
@@ -95,9 +95,9 @@ test('a friend opens a vote and buys the first letter', async ({
 		friendCount: 3,
 	});
 	const voterPhone = await openApp(voter);
-	await voterPhone.tapButton('Got it');
 	const question = await voterPhone.page.getByRole('heading', { name: /^Who/ }).innerText();
 	await voterPhone.tapButton('Yuna');
+	await voterPhone.tapButton('Send my vote');
 	const targetApi = await createApiClient(target);
 	await expect.poll(async () => (await targetApi.GET('/badges')).data.unreadVoteCount).toBe(1);
 

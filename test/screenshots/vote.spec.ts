@@ -29,8 +29,11 @@ test('longest text', async ({ openApp, seed, database, createStudent }) => {
 	await captureScreen(phone, 'selected');
 });
 
-test('disclosure', async ({ openApp, seed }) => {
-	await captureScreen(await openApp(seed.students.yuna));
+test('disclosure', async ({ openApp, seed, createStudent }) => {
+	const voter = await createStudent({ school: seed.school, friendCount: 4 });
+	const phone = await openApp(voter);
+	await phone.tapButton(voter.friends[0].nickname);
+	await captureScreen(phone);
 });
 
 test('cooldown', async ({ openApp, seed, database }) => {

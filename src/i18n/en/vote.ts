@@ -13,11 +13,12 @@ export const vote = {
 		freeMessage: 'Free. Your grade shows only if 3 or more students share it.',
 		classTitle: 'Your class',
 		classMessage: 'If they spend coins on it.',
-		nicknameTitle: 'Your nickname, up to all of it',
+		nicknameTitle: 'Even your whole nickname',
 		nicknameMessage: 'If they spend coins, one letter at a time.',
 		warning:
 			'Someone with few friends may guess it’s you. If either of you blocks the other, your votes disappear, which can give you away too.',
-		confirm: 'Got it',
+		acknowledge: 'Got it',
+		sendVote: 'Send my vote',
 	},
 	needsFriends: {
 		title_one: 'One more friend to go',

@@ -17,7 +17,8 @@ export const vote = {
 		nicknameMessage: '친구가 코인을 쓸 때마다 한 글자씩 보여요.',
 		warning:
 			'친구가 적은 사람은 나인 걸 눈치챌 수 있어요. 둘 중 한 명이 차단하면 내 투표가 사라져서 티가 날 수도 있어요.',
-		confirm: '알겠어요',
+		acknowledge: '알겠어요',
+		sendVote: '투표 보내기',
 	},
 	needsFriends: {
 		title_other: '친구 {{count}}명만 더 있으면 돼요',

@@ -14,6 +14,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { spacing } from '../../theme';
 import { EarnedCoins } from './EarnedCoins';
@@ -29,6 +30,7 @@ interface CooldownViewProps {
 export function CooldownView({ cooldown, receivedAt, onRefresh }: CooldownViewProps): ReactElement {
 	const { t } = useTranslation('vote', { keyPrefix: 'cooldown' });
 	const isOnline = useIsOnline();
+	const isSmallScreen = useIsSmallScreen();
 	const endsAt = receivedAt + cooldown.remainingSeconds * 1000;
 	const remainingSeconds = useCountdown(endsAt);
 	const hasEnded = remainingSeconds === 0;
@@ -43,7 +45,7 @@ export function CooldownView({ cooldown, receivedAt, onRefresh }: CooldownViewPr
 
 	return (
 		<ScrollContent onRefresh={onRefresh}>
-			<Card style={styles.card}>
+			<Card style={!isSmallScreen && styles.spaciousCard}>
 				<Headline title={t('title')} message={t('message', { count: cooldown.roundVoteCount })} />
 				<CountdownRing
 					remainingSeconds={remainingSeconds}
@@ -88,5 +90,5 @@ function WhileYouWait(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	card: { gap: spacing.md, paddingTop: spacing.xl },
+	spaciousCard: { gap: spacing.md, paddingTop: spacing.xl },
 });

@@ -1,26 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FieldGroup } from '../../components/FieldGroup';
-import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
-import { useAccountFlag } from '../../hooks/useAccountFlag';
+import { DisclosureSheet } from './DisclosureSheet';
 
-/** Links to what a vote reveals about its voter. The sheet opens by itself before the first vote. */
-export function DisclosureLink({ isFirstVote }: { isFirstVote: boolean }): ReactElement {
+export function DisclosureLink(): ReactElement {
 	const { t } = useTranslation('vote', { keyPrefix: 'disclosure' });
-	const isFocused = useIsFocused();
-	const [isAcknowledged, setAcknowledged] = useAccountFlag('hasSeenVoteDisclosure');
-	const [isRequested, setIsRequested] = useState(false);
-
-	function closeSheet(): void {
-		setAcknowledged();
-		setIsRequested(false);
-	}
+	const [isOpen, setIsOpen] = useState(false);
+	const closeSheet = (): void => setIsOpen(false);
 
 	return (
 		<>
@@ -29,32 +16,14 @@ export function DisclosureLink({ isFirstVote }: { isFirstVote: boolean }): React
 				icon="shield-check-outline"
 				variant="text"
 				size="small"
-				onPress={() => setIsRequested(true)}
+				onPress={() => setIsOpen(true)}
 				style={styles.link}
 			/>
-			<Sheet
-				isOpen={isFocused && (isRequested || (isFirstVote && !isAcknowledged))}
-				title={t('title')}
+			<DisclosureSheet
+				isOpen={isOpen}
 				onClose={closeSheet}
-				footer={<Button label={t('confirm')} onPress={closeSheet} />}
-			>
-				<AppText color="supportingText">{t('introduction')}</AppText>
-				<FieldGroup>
-					<Row
-						icon="school-outline"
-						tone="success"
-						title={t('freeTitle')}
-						subtitle={t('freeMessage')}
-					/>
-					<Row icon="door" title={t('classTitle')} subtitle={t('classMessage')} />
-					<Row
-						icon="format-letter-case"
-						title={t('nicknameTitle')}
-						subtitle={t('nicknameMessage')}
-					/>
-				</FieldGroup>
-				<Notice tone="warning" icon="eye-outline" message={t('warning')} />
-			</Sheet>
+				action={{ label: t('acknowledge'), onPress: closeSheet }}
+			/>
 		</>
 	);
 }

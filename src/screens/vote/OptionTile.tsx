@@ -44,16 +44,27 @@ export function OptionTile({
 				<Animated.View
 					style={[StyleSheet.absoluteFill, { backgroundColor: colors.coin, opacity: fillOpacity }]}
 				/>
-				<Avatar nickname={friend.nickname} avatarUrl={friend.avatarUrl} size={layout.avatarSize} />
+				{isSlow ? (
+					<ActivityIndicator
+						aria-hidden
+						color={colors.onCoin}
+						style={{ width: layout.avatarSize, height: layout.avatarSize }}
+					/>
+				) : (
+					<Avatar
+						nickname={friend.nickname}
+						avatarUrl={friend.avatarUrl}
+						size={layout.avatarSize}
+					/>
+				)}
 				<AppText
 					variant={layout.nicknameVariant}
 					color="paperText"
-					align="center"
+					align={layout.nicknameAlign}
 					style={styles.nickname}
 				>
 					{friend.nickname}
 				</AppText>
-				{isSlow && <ActivityIndicator aria-hidden color={colors.onCoin} style={styles.spinner} />}
 			</PressableScale>
 		</View>
 	);
@@ -72,6 +83,5 @@ const styles = StyleSheet.create({
 		borderRadius: radii.lg,
 		overflow: 'hidden',
 	},
-	nickname: { flexShrink: 1, maxWidth: '100%' },
-	spinner: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+	nickname: { flexShrink: 1, minWidth: 0, maxWidth: '100%', lineHeight: 20 },
 });

@@ -14,8 +14,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQuestionText } from '../../hooks/useQuestionText';
 import { spacing } from '../../theme';
 import type { CoinReward } from './CoinRewardAnimation';
+import { DisclosureSheet } from './DisclosureSheet';
 import { OptionTile } from './OptionTile';
 import type { PollLayout } from './pollLayouts';
+import { useFirstVoteDisclosure } from './useFirstVoteDisclosure';
 import { usePollActions } from './usePollActions';
 
 interface PollCardProps {
@@ -34,12 +36,18 @@ export function PollCard({ poll, layout, onReward }: PollCardProps): ReactElemen
 	const isOnline = useIsOnline();
 	const questionText = useQuestionText()(poll.question);
 	const { selectedId, pendingReplacement, castVote, replacePoll } = usePollActions(poll);
+	const { sheetProps, confirmVote } = useFirstVoteDisclosure(poll.hasVotedBefore);
 	const isBusy = selectedId !== undefined || pendingReplacement !== undefined;
 	const position = poll.roundVoteCount + 1;
 	useAnnouncement(questionText);
 
+	function chooseFriend(friendId: string, sourceRef: CoinReward['sourceRef']): void {
+		const reward = { pollId: poll.id, amount: poll.coinsPerVote, sourceRef };
+		confirmVote(() => castVote(friendId, () => onReward(reward)));
+	}
+
 	return (
-		<ScrollContent contentStyle={[styles.content, { padding: layout.padding }]}>
+		<ScrollContent contentStyle={styles.content}>
 			<GradientCard color={poll.question.color} style={[styles.card, { padding: layout.padding }]}>
 				<View style={styles.progress}>
 					<ProgressBar
@@ -67,11 +75,7 @@ export function PollCard({ poll, layout, onReward }: PollCardProps): ReactElemen
 							isSelected={friend.id === selectedId}
 							isDimmed={!isOnline || (selectedId !== undefined && friend.id !== selectedId)}
 							disabled={!isOnline || isBusy}
-							onPress={(sourceRef) =>
-								castVote(friend.id, () =>
-									onReward({ pollId: poll.id, amount: poll.coinsPerVote, sourceRef }),
-								)
-							}
+							onPress={(tileRef) => chooseFriend(friend.id, tileRef)}
 						/>
 					))}
 				</FadeIn>
@@ -91,6 +95,7 @@ export function PollCard({ poll, layout, onReward }: PollCardProps): ReactElemen
 					))}
 				</View>
 			</GradientCard>
+			<DisclosureSheet {...sheetProps} />
 		</ScrollContent>
 	);
 }
@@ -98,10 +103,10 @@ export function PollCard({ poll, layout, onReward }: PollCardProps): ReactElemen
 const GRID_GAP = 10;
 
 const styles = StyleSheet.create({
-	content: { paddingBottom: 0 },
+	content: { gap: 0, paddingBottom: 0 },
 	card: { flexGrow: 1 },
 	progress: { alignItems: 'center', gap: 6, paddingTop: spacing.xs },
-	question: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.md },
+	question: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.md },
 	options: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP },
 	buttons: { flexDirection: 'row', gap: GRID_GAP, marginTop: GRID_GAP },
 	button: { flex: 1 },

@@ -62,7 +62,7 @@ export function VotingView({ onReward }: VotingViewProps): ReactElement {
 					<QueryFallback query={query} skeleton={<PollSkeleton />} />
 				</ScrollContent>
 			)}
-			{query.data?.kind === 'poll' && <DisclosureLink isFirstVote={!query.data.hasVotedBefore} />}
+			{query.data?.kind === 'poll' && <DisclosureLink />}
 		</View>
 	);
 }

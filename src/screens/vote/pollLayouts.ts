@@ -8,16 +8,18 @@ export interface PollLayout {
 	optionStyle: ViewStyle;
 	avatarSize: number;
 	nicknameVariant: TextVariant;
+	nicknameAlign: 'center' | 'left';
 	buttonSize: 'medium' | 'small';
 }
 
 const large: PollLayout = {
 	padding: spacing.lg,
-	emojiSize: 80,
+	emojiSize: 76,
 	questionStyle: typography.headline,
 	optionStyle: { minHeight: 102 },
 	avatarSize: 44,
 	nicknameVariant: 'bodyStrong',
+	nicknameAlign: 'center',
 	buttonSize: 'medium',
 };
 
@@ -36,6 +38,7 @@ const small: PollLayout = {
 	optionStyle: { minHeight: 52, flexDirection: 'row', justifyContent: 'flex-start' },
 	avatarSize: 28,
 	nicknameVariant: 'smallStrong',
+	nicknameAlign: 'left',
 	buttonSize: 'small',
 };
 
