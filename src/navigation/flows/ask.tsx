@@ -1,5 +1,8 @@
-import { BlankTabScreen } from '../BlankScreens';
-import { Stack } from '../Stack';
+import { AnswerAskScreen } from '../../screens/ask/AnswerAskScreen';
+import { AskAnswersScreen } from '../../screens/ask/AskAnswersScreen';
+import { AskScreen } from '../../screens/ask/AskScreen';
+import { CreateAskScreen } from '../../screens/ask/CreateAskScreen';
+import { modalOptions, Stack } from '../Stack';
 
 export type AskParamList = {
 	Ask: undefined;
@@ -8,6 +11,18 @@ export type AskParamList = {
 	AnswerAsk: { askId: string };
 };
 
-export const askTabScreens = <Stack.Screen name="Ask" component={BlankTabScreen} />;
+export const askTabScreens = <Stack.Screen name="Ask" component={AskScreen} />;
 
-export const askScreens = <></>;
+export const askScreens = (
+	<>
+		<Stack.Screen name="CreateAsk" component={CreateAskScreen} options={modalOptions} />
+		<Stack.Screen name="AskAnswers" component={AskAnswersScreen} />
+		<Stack.Screen
+			name="AnswerAsk"
+			component={AnswerAskScreen}
+			options={modalOptions}
+			// Otherwise opening another Ask would reuse the screen and address its draft to another friend.
+			getId={({ params }) => params.askId}
+		/>
+	</>
+);

@@ -1,4 +1,5 @@
 import { BlockedUsersScreen } from '../../screens/safety/BlockedUsersScreen';
+import { MutedScreen } from '../../screens/safety/MutedScreen';
 import { Stack } from '../Stack';
 
 export type SafetyParamList = {
@@ -7,6 +8,8 @@ export type SafetyParamList = {
 		targetId: string;
 		/** Present for named content only; the sheet then offers to block. */
 		author?: { id: string; nickname: string };
+		/** True for an answer to an Ask for all friends; the sheet then offers to mute. */
+		canMuteSender?: boolean;
 	};
 	BlockedUsers: undefined;
 	Muted: undefined;
@@ -14,4 +17,9 @@ export type SafetyParamList = {
 	Anonymity: undefined;
 };
 
-export const safetyScreens = <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />;
+export const safetyScreens = (
+	<>
+		<Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+		<Stack.Screen name="Muted" component={MutedScreen} />
+	</>
+);
