@@ -4,6 +4,8 @@ use clap::Args;
 use lettre::message::Mailbox;
 use url::Url;
 
+use crate::passkeys::association::CertificateFingerprint;
+
 /// The settings of the `serve` command.
 #[derive(Args, Clone)]
 pub struct Config {
@@ -42,6 +44,15 @@ pub struct Config {
     /// PEM public key (ES256) that signs receipts; without it every receipt is refused
     #[arg(long, env, allow_hyphen_values = true)]
     pub billing_public_key: Option<String>,
+
+    /// Apple Developer team of the iOS app; its passkeys and links need it
+    #[arg(long, env)]
+    pub apple_team_id: Option<String>,
+
+    /// Comma-separated SHA-256 fingerprints (AB:CD:...) of the Android app's signing certificates;
+    /// its passkeys and links need them
+    #[arg(long, env, value_delimiter = ',')]
+    pub android_certificate_fingerprints: Vec<CertificateFingerprint>,
 
     /// Votes, answers and interests become visible at multiples of this interval
     #[arg(long, env, default_value = "300")]

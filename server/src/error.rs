@@ -44,6 +44,8 @@ pub enum ErrorCode {
     LocationCheckUnavailable,
     #[error("the school does not allow anonymous posts or comments")]
     AnonymousPostsDisabled,
+    #[error("the target does not accept interests")]
+    InterestNotAccepted,
 
     #[error("the resource does not exist")]
     NotFound,
@@ -73,6 +75,8 @@ pub enum ErrorCode {
     InterestAlreadySent,
     #[error("the caller has the maximum number of muted words")]
     TooManyMutedWords,
+    #[error("the caller has the maximum number of passkeys")]
+    TooManyPasskeys,
 
     #[error("the request body exceeds the size limit")]
     BodyTooLarge,
@@ -116,6 +120,8 @@ pub enum ErrorCode {
     EmailUnavailable,
     #[error("the photo store is unreachable")]
     PhotoStoreUnavailable,
+    #[error("passkeys need a PUBLIC_URL whose host is a domain")]
+    PasskeysUnavailable,
 }
 
 impl From<ErrorCode> for StatusCode {
@@ -134,19 +140,20 @@ impl From<ErrorCode> for StatusCode {
             | AccountDeleting
             | NotFriends
             | LocationCheckUnavailable
-            | AnonymousPostsDisabled => Self::FORBIDDEN,
+            | AnonymousPostsDisabled
+            | InterestNotAccepted => Self::FORBIDDEN,
             NotFound => Self::NOT_FOUND,
             MethodNotAllowed => Self::METHOD_NOT_ALLOWED,
             AlreadyVerified | NicknameTaken | DuplicateVote | PollExpired | RoundLocked
             | HintUnavailable | AlreadyAnswered | AlreadyReported | AlreadyDecided
-            | InterestAlreadySent | TooManyMutedWords => Self::CONFLICT,
+            | InterestAlreadySent | TooManyMutedWords | TooManyPasskeys => Self::CONFLICT,
             BodyTooLarge | PhotoTooLarge => Self::PAYLOAD_TOO_LARGE,
             InvalidEmail | IncorrectCode | CodeExpired | InvalidPasskey | TextTooShort
             | TextTooLong | InvalidCharacters | TextBlocked | UnsupportedPhoto
             | UploadUnavailable | TooFarFromSchool | InvalidReceipt => Self::UNPROCESSABLE_ENTITY,
             RateLimited => Self::TOO_MANY_REQUESTS,
             Internal => Self::INTERNAL_SERVER_ERROR,
-            ServiceUnavailable | EmailUnavailable | PhotoStoreUnavailable => {
+            ServiceUnavailable | EmailUnavailable | PhotoStoreUnavailable | PasskeysUnavailable => {
                 Self::SERVICE_UNAVAILABLE
             }
         }

@@ -4,14 +4,17 @@ use anyhow::ensure;
 use object_store::ObjectStore;
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
+use webauthn_rs::Webauthn;
 
 use crate::{
     auth::tokens::TokenCodec,
+    billing::receipts::ReceiptVerifier,
     chat::{MessageQueue, MessageRateLimiter},
     clock::Clock,
     config::Config,
     keyed_hash::KeyedHasher,
     mail::Mailer,
+    passkeys::relying_party::build_relying_party,
     realtime::Hub,
     text_filter::TextFilter,
     uploads::processor::PhotoProcessor,
@@ -40,6 +43,8 @@ pub struct SharedState {
     pub photo_processor: PhotoProcessor,
     pub hasher: KeyedHasher,
     pub token_codec: TokenCodec,
+    pub receipt_verifier: ReceiptVerifier,
+    pub relying_party: Option<Webauthn>,
     pub text_filter: TextFilter,
     pub hub: Hub,
     pub message_queue: MessageQueue,
@@ -63,6 +68,8 @@ impl AppState {
             photo_processor: PhotoProcessor::default(),
             hasher: KeyedHasher::new(&config.jwt_secret),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
+            receipt_verifier: ReceiptVerifier::new(config.billing_public_key.as_deref())?,
+            relying_party: build_relying_party(&config)?,
             text_filter: TextFilter::load(config.text_filter_file.as_deref())?,
             hub: Hub::default(),
             message_queue: MessageQueue::default(),

@@ -1,11 +1,12 @@
 //! Coin and Prime Coin balances.
 
+mod history;
 pub mod ledger;
 
-use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
+    OpenApiRouter::new().routes(routes!(history::list_coin_transactions))
 }

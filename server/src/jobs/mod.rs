@@ -7,7 +7,7 @@ use apalis_cron::{CronScheduler, Tick};
 use cron::Schedule;
 use futures_util::future::{BoxFuture, try_join_all};
 
-use crate::{auth, rate_limit, state::AppState, uploads};
+use crate::{auth, billing, passkeys, rate_limit, state::AppState, uploads};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
 
@@ -38,6 +38,16 @@ static JOBS: &[Job] = &[
         name: "delete_unused_uploads",
         schedule: EVERY_MINUTE,
         run: |state| Box::pin(uploads::cleanup::delete_unused_uploads(state)),
+    },
+    Job {
+        name: "delete_expired_passkey_ceremonies",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(passkeys::ceremonies::delete_expired_ceremonies(state)),
+    },
+    Job {
+        name: "apply_due_renewals",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(billing::renewals::apply_due_renewals(state)),
     },
 ];
 

@@ -1,1 +1,6 @@
-
+pub mod helpers;
+mod history;
+mod purchases;
+mod refunds;
+mod renewals;
+mod verification;

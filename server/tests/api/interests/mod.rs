@@ -1,1 +1,3 @@
-
+mod anonymity;
+pub mod helpers;
+mod sending;

@@ -1,1 +1,4 @@
-
+mod association;
+pub mod helpers;
+mod registration;
+mod sign_in;
