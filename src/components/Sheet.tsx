@@ -1,5 +1,6 @@
 import { type ReactElement, useContext, useEffect, useEffectEvent } from 'react';
 import { Keyboard, Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayStateContext } from '../providers/overlayContext';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
@@ -33,7 +34,10 @@ export function Sheet({ onClosed, ...frameProps }: SheetProps): ReactElement {
 			// An open Modal receives Android's back press in place of the dialog's BackHandler.
 			onRequestClose={() => (dialog ? dialog.onResult(false) : onClose())}
 		>
-			<SheetFrame {...frameProps} />
+			{/* A tab's screen has no bottom inset, but its sheet covers the tab bar. */}
+			<SafeAreaProvider>
+				<SheetFrame {...frameProps} />
+			</SafeAreaProvider>
 			<UnmountListener onUnmount={onClosed} />
 		</Modal>
 	);
