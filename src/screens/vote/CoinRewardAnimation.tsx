@@ -11,42 +11,28 @@ import { AppText } from '../../components/AppText';
 import { CoinIcon } from '../../components/CoinIcon';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { FLOATING_SHADOW, radii, spacing, useAppTheme } from '../../theme';
-
-type ViewRef = RefObject<View | null>;
+import { measureCenter, type Point } from './measureCenter';
 
 export interface CoinReward {
 	pollId: string;
 	amount: number;
-	/** The tile that was chosen. */
-	sourceRef: ViewRef;
+	/** Measured on the press, before the tile slides away. */
+	tileCenter: Promise<Point>;
 }
 
 interface CoinRewardAnimationProps {
 	reward: CoinReward;
-	destinationRef: ViewRef;
+	destinationRef: RefObject<View | null>;
 	onEnd(): void;
-}
-
-interface Point {
-	x: number;
-	y: number;
 }
 
 const DURATION_MS = 520;
 const LABEL_WIDTH = 84;
 const LABEL_HEIGHT = 40;
 
-function measureCenter(viewRef: ViewRef): Promise<Point> {
-	return new Promise((resolve) =>
-		viewRef.current?.measureInWindow((x, y, width, height) =>
-			resolve({ x: x + width / 2, y: y + height / 2 }),
-		),
-	);
-}
-
 /** Moves "+5" from the chosen tile to the coin chip. Under Reduce Motion it fades on the tile. */
 export function CoinRewardAnimation({
-	reward: { amount, sourceRef },
+	reward: { amount, tileCenter },
 	destinationRef,
 	onEnd,
 }: CoinRewardAnimationProps): ReactElement {
@@ -60,12 +46,12 @@ export function CoinRewardAnimation({
 	useEffect(() => {
 		Promise.all([
 			measureCenter(originRef),
-			measureCenter(sourceRef),
-			measureCenter(shouldReduceMotion ? sourceRef : destinationRef),
+			tileCenter,
+			shouldReduceMotion ? tileCenter : measureCenter(destinationRef),
 		]).then(([origin, ...points]) =>
 			setPath(points.map(({ x, y }) => ({ x: x - origin.x, y: y - origin.y }))),
 		);
-	}, [destinationRef, shouldReduceMotion, sourceRef]);
+	}, [destinationRef, shouldReduceMotion, tileCenter]);
 
 	useEffect(() => {
 		if (!path) {

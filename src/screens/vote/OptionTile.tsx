@@ -1,4 +1,4 @@
-import { type ReactElement, type RefObject, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { AppText } from '../../components/AppText';
@@ -7,6 +7,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import { radii, spacing, useAppTheme } from '../../theme';
+import { measureCenter, type Point } from './measureCenter';
 import type { PollLayout } from './pollLayouts';
 
 interface OptionTileProps {
@@ -15,7 +16,7 @@ interface OptionTileProps {
 	isSelected: boolean;
 	isDimmed: boolean;
 	disabled: boolean;
-	onPress(tileRef: RefObject<View | null>): void;
+	onPress(tileCenter: Promise<Point>): void;
 }
 
 const SPINNER_DELAY_MS = 600;
@@ -38,7 +39,7 @@ export function OptionTile({
 				{...pressableProps}
 				aria-label={friend.nickname}
 				aria-busy={isSelected}
-				onPress={() => onPress(tileRef)}
+				onPress={() => onPress(measureCenter(tileRef))}
 				style={[styles.tile, layout.optionStyle, { backgroundColor: colors.paper }]}
 			>
 				<Animated.View

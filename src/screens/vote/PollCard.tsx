@@ -41,8 +41,8 @@ export function PollCard({ poll, layout, onReward }: PollCardProps): ReactElemen
 	const position = poll.roundVoteCount + 1;
 	useAnnouncement(questionText);
 
-	function chooseFriend(friendId: string, sourceRef: CoinReward['sourceRef']): void {
-		const reward = { pollId: poll.id, amount: poll.coinsPerVote, sourceRef };
+	function chooseFriend(friendId: string, tileCenter: CoinReward['tileCenter']): void {
+		const reward = { pollId: poll.id, amount: poll.coinsPerVote, tileCenter };
 		confirmVote(() => castVote(friendId, () => onReward(reward)));
 	}
 
@@ -75,7 +75,7 @@ export function PollCard({ poll, layout, onReward }: PollCardProps): ReactElemen
 							isSelected={friend.id === selectedId}
 							isDimmed={!isOnline || (selectedId !== undefined && friend.id !== selectedId)}
 							disabled={!isOnline || isBusy}
-							onPress={(tileRef) => chooseFriend(friend.id, tileRef)}
+							onPress={(tileCenter) => chooseFriend(friend.id, tileCenter)}
 						/>
 					))}
 				</FadeIn>
