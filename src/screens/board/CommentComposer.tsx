@@ -1,0 +1,94 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { boolean, object } from 'yup';
+import { useCurrentUser } from '../../api/account';
+import { type Comment, useCreateComment } from '../../api/comments';
+import { TEXT_LIMITS } from '../../api/textLimits';
+import { Chip } from '../../components/Chip';
+import { ComposerBar } from '../../components/ComposerBar';
+import { FieldError } from '../../components/FieldError';
+import { useClientId } from '../../hooks/useClientId';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import { spacing } from '../../theme';
+import { createTextSchema } from '../../utils/graphemes';
+import { useBoardPermissions } from './useBoardPermissions';
+
+interface CommentComposerProps {
+	postId: string;
+	onSent(comment: Comment): void;
+}
+
+export function CommentComposer({ postId, onSent }: CommentComposerProps): ReactElement {
+	const { t } = useTranslation(['board', 'common']);
+	const { nickname } = useCurrentUser();
+	const { canBeAnonymous } = useBoardPermissions();
+	const { clientId, renewClientId } = useClientId();
+	const createComment = useCreateComment(postId);
+
+	const schema = object({
+		text: createTextSchema(TEXT_LIMITS.comment, t('comment.invalidLength', TEXT_LIMITS.comment)),
+		anonymous: boolean().defined(),
+	});
+	const form = useForm({
+		defaultValues: { text: '', anonymous: canBeAnonymous },
+		resolver: yupResolver(schema),
+	});
+	const { errors, isSubmitting } = form.formState;
+	const { field: text } = useController({ control: form.control, name: 'text' });
+	const { field: anonymous } = useController({ control: form.control, name: 'anonymous' });
+	const hasDraft = text.value.trim() !== '';
+	useDiscardGuard(hasDraft);
+
+	const submitForm = useSubmitForm(form, async (values) => {
+		const comment = await createComment.mutateAsync({ ...values, clientId });
+		renewClientId();
+		// The draft differs if it was edited during the request or before a retry; it then stays.
+		if (form.getValues('text').trim() === comment.text) {
+			form.reset({ ...form.getValues(), text: '' });
+		}
+		onSent(comment);
+	});
+
+	return (
+		<>
+			<FieldError message={errors.text?.message ?? errors.root?.message} />
+			<View role="radiogroup" aria-label={t('comment.identity')} style={styles.identities}>
+				{/* A selected choice stays when the school disables it: only the student may drop anonymity. */}
+				{(canBeAnonymous || anonymous.value) && (
+					<Chip
+						icon="incognito"
+						label={t('common:anonymous')}
+						isSelected={anonymous.value}
+						onPress={() => anonymous.onChange(true)}
+					/>
+				)}
+				<Chip
+					icon="account-outline"
+					label={nickname ?? ''}
+					isSelected={!anonymous.value}
+					onPress={() => anonymous.onChange(false)}
+				/>
+			</View>
+			<ComposerBar
+				label={t('comment.label')}
+				placeholder={t(
+					anonymous.value ? 'comment.anonymousPlaceholder' : 'comment.namedPlaceholder',
+				)}
+				value={text.value}
+				onChangeText={text.onChange}
+				sendLabel={t('comment.send')}
+				canSend={hasDraft}
+				isSending={isSubmitting}
+				onSend={submitForm}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	identities: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionSheet } from '../../components/ActionSheet';
+import { AttachmentTile } from '../../components/AttachmentTile';
+import { FieldGroup } from '../../components/FieldGroup';
+import { NavigationRow } from '../../components/NavigationRow';
+import type { PhotoAttachments } from '../../hooks/usePhotoAttachments';
+import { spacing } from '../../theme';
+import { MAX_PHOTO_COUNT } from './postDraft';
+
+export function PostPhotosField({ photos }: { photos: PhotoAttachments }): ReactElement {
+	const { t } = useTranslation('board');
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const { attachments } = photos;
+
+	return (
+		<>
+			<FieldGroup>
+				<NavigationRow
+					icon="image-plus-outline"
+					title={t('photos.add')}
+					subtitle={t('photos.hint', { max: MAX_PHOTO_COUNT })}
+					disabled={attachments.length >= MAX_PHOTO_COUNT}
+					onPress={() => setIsSheetOpen(true)}
+				/>
+				{attachments.length > 0 && (
+					<View style={styles.tiles}>
+						{attachments.map((attachment, index) => (
+							<AttachmentTile
+								key={attachment.id}
+								attachment={attachment}
+								label={t('photo', { position: index + 1 })}
+								width="48.5%"
+								onRetry={photos.retryUpload}
+								onRemove={photos.removeAttachment}
+							/>
+						))}
+					</View>
+				)}
+			</FieldGroup>
+			<ActionSheet
+				isOpen={isSheetOpen}
+				title={t('photos.add')}
+				onClose={() => setIsSheetOpen(false)}
+				actions={[
+					{
+						label: t('photos.choose'),
+						icon: 'image-outline',
+						onPress: () => photos.addPhotos('library'),
+					},
+					{
+						label: t('photos.take'),
+						icon: 'camera-outline',
+						onPress: () => photos.addPhotos('camera'),
+					},
+				]}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	tiles: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		justifyContent: 'space-between',
+		rowGap: spacing.sm,
+		padding: spacing.lg,
+	},
+});

@@ -1,0 +1,92 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Comment, useComments } from '../../api/comments';
+import { getItems } from '../../api/pagination';
+import { usePost } from '../../api/posts';
+import { FieldGroup } from '../../components/FieldGroup';
+import { Notice } from '../../components/Notice';
+import { PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonRows } from '../../components/Skeleton';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/types';
+import { CommentComposer } from './CommentComposer';
+import { CommentRow } from './CommentRow';
+import { PostDetails } from './PostDetails';
+import { PostFallback } from './PostFallback';
+import { PostMenu } from './PostMenu';
+import { useBoardPermissions } from './useBoardPermissions';
+
+export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactElement {
+	const { postId } = route.params;
+	const { t } = useTranslation('board');
+	const { showToast } = useToast();
+	const { canWrite } = useBoardPermissions();
+	const postQuery = usePost(postId);
+	const commentsQuery = useComments(postId);
+	const listRef = useRef<FlashListRef<Comment>>(null);
+	const [sentCommentId, setSentCommentId] = useState<string>();
+	const scrollTargetId = getItems(commentsQuery.data).find(({ id }) => id === sentCommentId)?.id;
+
+	useEffect(() => {
+		if (scrollTargetId) {
+			listRef.current?.scrollToEnd({ animated: true });
+		}
+	}, [scrollTargetId]);
+
+	function revealComment(comment: Comment): void {
+		if (commentsQuery.hasNextPage) {
+			showToast(t('comment.sent'));
+		} else {
+			setSentCommentId(comment.id);
+		}
+	}
+
+	const post = postQuery.data;
+	if (!post) {
+		return <PostFallback title={t('post.title')} query={postQuery} />;
+	}
+	return (
+		<Screen
+			title={t('post.title')}
+			headerActions={<PostMenu post={post} onDeleted={navigation.goBack} />}
+			footer={canWrite && <CommentComposer postId={postId} onSent={revealComment} />}
+		>
+			<PagedList
+				ref={listRef}
+				query={commentsQuery}
+				layout="grouped"
+				renderItem={(comment) => <CommentRow key={comment.id} comment={comment} />}
+				getItemKey={(comment) => comment.id}
+				onRefresh={postQuery.refetch}
+				header={
+					<>
+						{post.hidden && (
+							<Notice
+								tone="warning"
+								icon="eye-off-outline"
+								title={t('hidden')}
+								message={t('post.hiddenMessage')}
+							/>
+						)}
+						<PostDetails post={post} />
+						<SectionHeader title={t('comment.sectionTitle')} />
+					</>
+				}
+				skeleton={<SkeletonRows count={3} />}
+				empty={
+					<FieldGroup>
+						<Row
+							icon="comment-text-outline"
+							title={t('comment.empty')}
+							subtitle={canWrite ? t('comment.emptyMessage') : undefined}
+						/>
+					</FieldGroup>
+				}
+			/>
+		</Screen>
+	);
+}
