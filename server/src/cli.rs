@@ -3,6 +3,7 @@ use clap::{Parser, Subcommand};
 use crate::{
     config::Config,
     database::{DatabaseConfig, run_migrations},
+    moderation::operator::{OperatorCommand, run_operator_command},
     openapi::build_openapi,
     schools::import::{ImportSchoolsArguments, run_import_command},
     serve::run_server,
@@ -32,6 +33,8 @@ enum Command {
     PrintOpenapi,
     /// Add or update the middle and high schools of a CSV file
     ImportSchools(ImportSchoolsArguments),
+    #[command(flatten)]
+    Operator(OperatorCommand),
     /// Print `blocked` or `allowed` for each line of standard input
     CheckText(CheckTextArguments),
 }
@@ -48,6 +51,7 @@ impl Cli {
                 Ok(())
             }
             Command::ImportSchools(arguments) => run_import_command(arguments).await,
+            Command::Operator(command) => run_operator_command(command).await,
             Command::CheckText(arguments) => check_text(arguments),
         }
     }

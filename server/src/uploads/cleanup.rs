@@ -23,6 +23,7 @@ async fn delete_batch(state: &AppState) -> anyhow::Result<usize> {
         "delete from uploads where id = any(array(
              select id from uploads
              where state <> 'attached' and (state = 'discarded' or created_at <= $1)
+                 and not is_upload_in_snapshot(id)
              order by created_at limit $2
              for update skip locked
          ))

@@ -88,7 +88,7 @@ pub async fn download_photo(
         r#"select exists (
                select from verifications where user_id = uploads.owner_id and photo_id = uploads.id
            ) as "is_id_photo!"
-           from uploads where id = $1 and state <> 'discarded'"#,
+           from uploads where id = $1 and (state <> 'discarded' or is_upload_in_snapshot(id))"#,
         upload_id,
     )
     .fetch_optional(&state.pool)

@@ -1,1 +1,8 @@
-
+mod decisions;
+pub mod helpers;
+mod operator;
+mod photo_requirement;
+mod queue;
+mod side_channels;
+mod suspensions;
+mod verifications;

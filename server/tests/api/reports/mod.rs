@@ -1,1 +1,5 @@
-
+mod automatic_hiding;
+mod creating;
+pub mod helpers;
+mod snapshots;
+mod takedowns;

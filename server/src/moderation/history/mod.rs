@@ -1,0 +1,5 @@
+//! The log of every moderator action.
+
+pub mod handlers;
+pub mod queries;
+pub mod schemas;
