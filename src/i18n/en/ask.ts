@@ -64,7 +64,7 @@ export const ask = {
 		unread: 'New',
 		answerOptions: 'Answer options',
 		reportDescription: 'Hide it and tell a moderator',
-		emptyMessage: 'Answers arrive every few minutes, so the timing gives nobody away.',
+		emptyMessage: 'An answer can take a few minutes to show, so its timing gives nobody away.',
 	},
 	hint: {
 		locked: 'Which grade?',
@@ -109,7 +109,8 @@ export const ask = {
 		sendAnyway: 'Send anyway',
 		anonymity: 'How anonymity works',
 		sentTitle: 'Sent without your name',
-		sentMessage: 'Answers go out every few minutes, so the timing won’t give you away.',
+		sentMessage:
+			'Answers go out together every few minutes, so nobody sees exactly when you wrote.',
 		levels: {
 			could_tell: {
 				title: '{{nickname}} could tell it’s you',

@@ -107,7 +107,7 @@ export const ask = {
 		sendAnyway: '그래도 보내기',
 		anonymity: '익명은 어떻게 지켜지나요?',
 		sentTitle: '익명으로 보냈어요',
-		sentMessage: '답변은 몇 분마다 모아서 전달돼서, 보낸 시간으로는 나를 알 수 없어요.',
+		sentMessage: '답변은 몇 분마다 모아서 전달돼서, 내가 쓴 정확한 시간은 보이지 않아요.',
 		levels: {
 			could_tell: {
 				title: '{{nickname}} 님이 나인 걸 알 수 있어요',

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { TEXT_LIMITS } from '../../api/textLimits';
 import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
@@ -38,20 +38,22 @@ export function QuestionEditor({
 				<AppText aria-hidden variant="smallStrong" color="onPrimary">
 					{t('question')}
 				</AppText>
-				<AppTextInput
-					ref={ref}
-					aria-label={t('question')}
-					placeholder={t('placeholder')}
-					value={value}
-					onChangeText={onChangeText}
-					multiline
-					enterKeyHint="done"
-					submitBehavior="blurAndSubmit"
-					placeholderTextColor={colors.onPrimary}
-					cursorColor={colors.coin}
-					selectionColor={colors.coin}
-					style={[styles.input, { color: colors.onPrimary }, value === '' && styles.placeholder]}
-				/>
+				<View style={styles.field}>
+					<AppTextInput
+						ref={ref}
+						aria-label={t('question')}
+						placeholder={t('placeholder')}
+						value={value}
+						onChangeText={onChangeText}
+						multiline
+						enterKeyHint="done"
+						submitBehavior="blurAndSubmit"
+						placeholderTextColor={colors.onPrimary}
+						cursorColor={colors.coin}
+						selectionColor={colors.coin}
+						style={[styles.input, { color: colors.onPrimary }, value === '' && styles.placeholder]}
+					/>
+				</View>
 				<AppText variant="captionStrong" color="onPrimary" align="right">
 					{`${getTextLength(value)} / ${TEXT_LIMITS.ask.max}`}
 				</AppText>
@@ -80,7 +82,8 @@ export function QuestionEditor({
 }
 
 const styles = StyleSheet.create({
-	input: { ...typography.title, minHeight: 112, paddingTop: spacing.sm, textAlignVertical: 'top' },
+	field: { paddingTop: spacing.sm },
+	input: { ...typography.title, minHeight: 96, textAlignVertical: 'top' },
 	placeholder: { fontFamily: fontFamilies.regular },
 	suggestionScroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
 	suggestions: { gap: spacing.sm, paddingVertical: 6, paddingHorizontal: spacing.lg },
