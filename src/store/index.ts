@@ -30,10 +30,17 @@ export type AppThunk<Result = void> = ThunkAction<
 >;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
+// The development checks stay on, without their timing warning: it fires whenever the machine is busy.
+const STATE_CHECK_OPTIONS = { warnAfter: Infinity };
+
 export function createAppStore(dependencies: ThunkDependencies): AppStore {
 	return configureStore({
 		reducer: rootReducer,
 		middleware: (getDefaultMiddleware) =>
-			getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+			getDefaultMiddleware({
+				thunk: { extraArgument: dependencies },
+				immutableCheck: STATE_CHECK_OPTIONS,
+				serializableCheck: STATE_CHECK_OPTIONS,
+			}),
 	});
 }
