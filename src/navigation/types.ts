@@ -6,6 +6,7 @@ import type { BoardParamList } from './flows/board';
 import type { ChatParamList } from './flows/chat';
 import type { FriendsParamList } from './flows/friends';
 import type { InboxParamList } from './flows/inbox';
+import type { InterestsParamList } from './flows/interests';
 import type { ModerationParamList } from './flows/moderation';
 import type { NotificationsParamList } from './flows/notifications';
 import type { OnboardingParamList } from './flows/onboarding';
@@ -37,6 +38,7 @@ export type AppParamList = SharedParamList &
 	ChatParamList &
 	FriendsParamList &
 	InboxParamList &
+	InterestsParamList &
 	ModerationParamList &
 	NotificationsParamList &
 	OnboardingParamList &

@@ -6,9 +6,11 @@ import { common } from './common';
 import { errors } from './errors';
 import { friends } from './friends';
 import { inbox } from './inbox';
+import { interests } from './interests';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
+import { passkeys } from './passkeys';
 import { photos } from './photos';
 import { safety } from './safety';
 import { settings } from './settings';
@@ -25,9 +27,11 @@ export const ko = {
 	errors,
 	friends,
 	inbox,
+	interests,
 	moderation,
 	notifications,
 	onboarding,
+	passkeys,
 	photos,
 	safety,
 	settings,

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FormScreen } from '../../components/FormScreen';
+import { Notice } from '../../components/Notice';
+import type { ScreenProps } from '../../navigation/types';
+import { useAddPasskey } from './useAddPasskey';
+
+export function PasskeyOfferScreen({ navigation }: ScreenProps<'PasskeyOffer'>): ReactElement {
+	const { t } = useTranslation(['passkeys', 'common']);
+	const addPasskey = useAddPasskey();
+
+	async function acceptOffer(): Promise<void> {
+		if ((await addPasskey()) && navigation.isFocused()) {
+			navigation.goBack();
+		}
+	}
+
+	return (
+		<FormScreen
+			backButton="close"
+			offlineMessage={t('offline')}
+			footer={
+				<>
+					<Button label={t('add')} icon="fingerprint" onPress={acceptOffer} />
+					<Button
+						label={t('common:notNow')}
+						variant="text"
+						size="medium"
+						onPress={navigation.goBack}
+					/>
+				</>
+			}
+		>
+			<EmptyState emoji="🔑" color="teal" title={t('offer.title')} message={t('explanation')} />
+			<Notice icon="shield-check-outline" message={t('privacyNote')} />
+		</FormScreen>
+	);
+}
