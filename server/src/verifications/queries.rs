@@ -66,13 +66,21 @@ pub async fn withdraw_pending_verification(
     discard_uploads(connection, photo_id.as_slice()).await
 }
 
-/// Deletes the friendships and the friend requests of `user_id`, in both directions.
+/// Deletes the friendships and friend requests of `user_id` in both directions, and the
+/// notifications about them.
 pub async fn clear_friendships(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "with deleted_requests as (
              delete from friend_requests where requester_id = $1 or addressee_id = $1
+             returning addressee_id, requester_id
+         ), deleted_friendships as (
+             delete from friendships where user_id = $1 or friend_id = $1
+             returning user_id, friend_id
          )
-         delete from friendships where user_id = $1 or friend_id = $1",
+         delete from notifications
+         where kind in ('friend_request', 'friend_accepted') and (user_id, subject_id) in (
+             select * from deleted_requests union all select * from deleted_friendships
+         )",
         user_id,
     )
     .execute(connection)

@@ -4,7 +4,10 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::{create_applicant, submit_id_photo, verify_by_location};
-use crate::support::{MIGRATOR, ResponseExt, StudentOptions, TestApp, TestUser};
+use crate::{
+    friends::send_request,
+    support::{MIGRATOR, ResponseExt, StudentOptions, TestApp, TestUser},
+};
 
 async fn require_photo_verification(app: &TestApp, student: &TestUser) {
     sqlx::query(
@@ -82,6 +85,24 @@ async fn new_school_clears_the_friendships(pool: PgPool) {
         .assert_status_ok();
 
     assert_eq!(app.count_rows("friendships").await, 0);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn new_school_withdraws_a_friend_request_with_its_notification(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let student = app.create_student("Yuna").await;
+    let classmate = app.create_student("Minseo").await;
+    send_request(&student, &classmate)
+        .await
+        .assert_status_success();
+    app.set_status(&student, "unverified").await;
+
+    verify_by_location(&student, app.create_school().await)
+        .await
+        .assert_status_ok();
+
+    assert_eq!(app.count_rows("friend_requests").await, 0);
+    assert_eq!(app.count_rows("notifications").await, 0);
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
