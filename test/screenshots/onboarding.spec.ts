@@ -11,7 +11,7 @@ import {
 } from '../e2e/support/onboardingSteps';
 import { captureScreen, test } from './support/fixtures';
 
-const newAccount = { email: 'bomi@hanbit.example' };
+const newAccount = { email: 'newcomer@hanbit.example' };
 
 function updateUser(database: Pool, student: Student, assignments: string) {
 	return database.query(`update users set ${assignments} where id = $1`, [student.id]);
@@ -57,6 +57,10 @@ test('location', async ({ openApp, seed }) => {
 	await selectSchool(phone, `${seed.school.name} Mapo`);
 	await selectGradeAndClass(phone);
 	await captureScreen(phone, 'proof');
+
+	await phone.tapButton(`${phone.t('onboarding:proof.class')}, 7`);
+	await captureScreen(phone, 'class picker');
+	await phone.page.getByRole('radio', { name: '7', exact: true }).click();
 
 	await phone.tapButton(phone.t('onboarding:location.check'));
 	await phone.getByText(phone.t('onboarding:location.failures.inaccurate.title')).waitFor();

@@ -12,7 +12,7 @@ export const auth = {
 	},
 	email: {
 		title: 'What’s your email?',
-		message: 'We’ll send you a code to sign in or join. No password needed.',
+		message: 'We’ll send you a code to sign in or join.\nNo password needed.',
 		label: 'Email address',
 		placeholder: 'you@example.com',
 		hint: 'Other students never see it.',

@@ -121,8 +121,7 @@ export const onboarding = {
 		},
 		photoRequired: {
 			title: 'Please show your student ID',
-			message:
-				'A moderator asked to confirm that you go here. Your friends and coins are waiting for you.',
+			message: 'A moderator asked to confirm that you go here. You keep your friends and coins.',
 			tag: 'ID needed',
 			action: 'Verify with my ID',
 		},

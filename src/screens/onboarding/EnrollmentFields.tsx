@@ -77,12 +77,14 @@ export function EnrollmentFields({ school, control }: EnrollmentFieldsProps): Re
 				<PickerRow
 					title={t('proof.grade')}
 					options={GRADE_OPTIONS}
+					columnCount={3}
 					value={grade.field.value}
 					onChange={grade.field.onChange}
 				/>
 				<PickerRow
 					title={t('proof.class')}
 					options={CLASS_OPTIONS}
+					columnCount={5}
 					value={classNo.field.value}
 					onChange={classNo.field.onChange}
 				/>

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { boolean, type InferType, object, string } from 'yup';
 import { useCurrentUser } from '../../api/account';
 import { useCreateProfile } from '../../api/profile';
+import { AppText } from '../../components/AppText';
 import { AvatarField } from '../../components/AvatarField';
 import { Button } from '../../components/Button';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import { Chip } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
 import { FieldGroup } from '../../components/FieldGroup';
 import { NicknameField, useNicknameSchema } from '../../components/NicknameField';
@@ -16,6 +17,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { Tag } from '../../components/Tag';
 import { useAvatarDraft } from '../../hooks/useAvatarDraft';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
+import { spacing } from '../../theme';
 import { OnboardingScreen } from './OnboardingScreen';
 
 const GENDERS = ['f', 'm', 'x'] as const;
@@ -49,7 +51,7 @@ export function ProfileSetupScreen(): ReactElement {
 			heading={t('profile.title')}
 			footer={
 				<>
-					{/* On a small phone, the gender rows can be scrolled out of view. */}
+					{/* On a small phone, the gender field can be scrolled out of view. */}
 					<FieldError message={(formState.errors.root ?? formState.errors.gender)?.message} />
 					<Button
 						label={t('profile.submit')}
@@ -73,16 +75,22 @@ export function ProfileSetupScreen(): ReactElement {
 				onChangeText={nickname.onChange}
 				error={formState.errors.nickname?.message}
 			/>
-			<FieldGroup title={t('profile.gender')} footnote={t('profile.genderFootnote')}>
-				{GENDERS.map((value) => (
-					<ChoiceRow
-						key={value}
-						title={t(`profile.genders.${value}`)}
-						isSelected={gender.value === value}
-						onPress={() => gender.onChange(value)}
-					/>
-				))}
-			</FieldGroup>
+			<View style={styles.genderField}>
+				<AppText variant="smallStrong">{t('profile.gender')}</AppText>
+				<View role="radiogroup" style={styles.genderChips}>
+					{GENDERS.map((value) => (
+						<Chip
+							key={value}
+							label={t(`profile.genders.${value}`)}
+							isSelected={gender.value === value}
+							onPress={() => gender.onChange(value)}
+						/>
+					))}
+				</View>
+				<AppText variant="small" color="supportingText">
+					{t('profile.genderFootnote')}
+				</AppText>
+			</View>
 			<FieldGroup>
 				<SwitchRow
 					title={t('profile.suggest')}
@@ -97,4 +105,6 @@ export function ProfileSetupScreen(): ReactElement {
 
 const styles = StyleSheet.create({
 	verifiedTag: { alignSelf: 'center', maxWidth: '100%' },
+	genderField: { gap: spacing.sm, marginVertical: spacing.xs },
+	genderChips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
