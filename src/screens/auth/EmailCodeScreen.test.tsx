@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildNewAccount, buildSessionTokens } from '../../../test/factories/account';
 import { createErrorResponse, failConnection, FakeApi, neverRespond } from '../../../test/fakeApi';
 import { renderApp } from '../../../test/renderApp';
@@ -22,7 +22,9 @@ test('the sixth digit signs in without a button press', async () => {
 	const api = new FakeApi().setReply('POST /auth/email/verify', buildSessionTokens());
 	const { user } = await renderCodeScreen(api);
 
-	await user.type(getCodeInput(), '048213', { skipBlur: true });
+	await user.type(getCodeInput(), '04821');
+	// `user.type` would go on sending events to the input after the sign-in has unmounted it.
+	fireEvent.changeText(getCodeInput(), '048213');
 
 	expect(await screen.findByText('Keep Hallnote kind')).toBeOnTheScreen();
 });
