@@ -107,20 +107,20 @@ export const onboarding = {
 		chooseAnotherSchool: '다른 학교 고르기',
 		pending: {
 			title: '학생증 확인을 기다리고 있어요',
-			message: '앱을 닫아도 괜찮아요. 결과는 여기에서 볼 수 있어요.',
+			message: '앱을 닫아도 괜찮아요.\n결과는 여기에서 볼 수 있어요.',
 			tag: '대기 중',
 			action: '학교라면 위치로 바로 인증',
 		},
 		rejected: {
 			title: '인증하지 못했어요',
-			message: '보낸 사진은 삭제했어요. 바로 다시 인증할 수 있어요.',
+			message: '보낸 사진은 삭제했어요.\n바로 다시 인증할 수 있어요.',
 			tag: '반려됨',
 			reason: '운영자가 남긴 사유',
 			action: '다시 인증하기',
 		},
 		photoRequired: {
 			title: '학생증을 보여 주세요',
-			message: '운영자가 재학생 확인을 요청했어요. 친구와 코인은 그대로 남아 있어요.',
+			message: '운영자가 재학생 확인을 요청했어요.\n친구와 코인은 그대로 남아 있어요.',
 			tag: '학생증 필요',
 			action: '학생증으로 인증하기',
 		},
