@@ -1,5 +1,7 @@
 import { suspendStudent } from '../../dev/seed/builders';
 import { insertRow } from '../../dev/seed/sql';
+import { API_PATH } from '../../dev/toolsClient';
+import { getTestEnvironment } from '../e2e/support/environment';
 import type { Phone } from '../e2e/support/phone';
 import { captureScreen, test } from './support/fixtures';
 
@@ -19,10 +21,10 @@ async function captureSections(phone: Phone) {
 	await openFriends(phone);
 	for (const section of SECTIONS) {
 		await openSection(phone, section);
-		await captureScreen(phone, section);
+		await captureScreen(phone, `${test.info().title} ${section}`);
 	}
 	await phone.page.getByRole('searchbox').fill('n');
-	await captureScreen(phone, 'search');
+	await captureScreen(phone, `${test.info().title} search`);
 }
 
 test('content', async ({ openApp, seed }) => {
@@ -39,10 +41,10 @@ test('actions', async ({ openApp, seed }) => {
 	await phone.tapButton(
 		phone.t('friends:labels.moreOptions', { nickname: seed.students.woojin.nickname }),
 	);
-	await captureScreen(phone, 'sheet');
+	await captureScreen(phone, 'action sheet');
 	await phone.tapButton(phone.t('friends:actions.block'));
 	await phone.page.getByRole('alertdialog').waitFor();
-	await captureScreen(phone, 'block');
+	await captureScreen(phone, 'block dialog');
 });
 
 test('unavailable', async ({ openApp, seed }) => {
@@ -72,13 +74,13 @@ test('suspended', async ({ openApp, seed, database }) => {
 test('invite', async ({ openApp, seed, database }) => {
 	const phone = await openApp(seed.students.sora, { link: INVITE_LINK });
 	await phone.getByText(phone.t('friends:invite.unavailableTitle')).waitFor();
-	await captureScreen(phone, 'unknown');
+	await captureScreen(phone, 'invite unknown');
 	await insertRow(database, 'invites', { user_id: seed.students.woojin.id, code: INVITE_CODE });
 	await phone.openLink(INVITE_LINK);
 	await phone.getByText(phone.t('friends:actions.send')).waitFor();
-	await captureScreen(phone, 'open');
+	await captureScreen(phone, 'invite');
 	await phone.tapButton(phone.t('friends:actions.send'));
-	await captureScreen(phone, 'sent');
+	await captureScreen(phone, 'invite sent');
 });
 
 test('blocked', async ({ openApp, seed, createApiClient }) => {
@@ -90,8 +92,14 @@ test('blocked', async ({ openApp, seed, createApiClient }) => {
 	await phone.tapButton(phone.t('moreOptions'));
 	await phone.tapButton(phone.t('safety:blocked.title'));
 	await phone.getByText(nickname).waitFor();
-	await captureScreen(phone, 'list');
+	await captureScreen(phone, 'blocked');
 	await phone.tapButton(phone.t('safety:blocked.unblockLabel', { nickname }));
 	await phone.tapButton(phone.t('friends:actions.unblock'));
-	await captureScreen(phone, 'empty');
+	await captureScreen(phone, 'blocked empty');
+});
+
+test('link page', async ({ openApp }) => {
+	const phone = await openApp(null);
+	await phone.page.goto(getTestEnvironment().previewUrl + API_PATH + INVITE_LINK);
+	await captureScreen(phone);
 });

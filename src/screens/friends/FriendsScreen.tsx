@@ -93,5 +93,10 @@ export function FriendsScreen({ route, navigation }: ScreenProps<'Friends'>): Re
 }
 
 const styles = StyleSheet.create({
-	controls: { gap: spacing.md, paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
+	controls: {
+		gap: spacing.md,
+		paddingTop: spacing.md,
+		paddingBottom: spacing.xs,
+		paddingHorizontal: spacing.lg,
+	},
 });

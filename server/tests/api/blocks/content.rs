@@ -2,6 +2,8 @@ use sqlx::PgPool;
 
 use super::{block_student, unblock_student};
 use crate::{
+    asks::helpers::create_ask,
+    board::helpers::{Authorship, create_comment, create_post, start_board},
     friends::list_notification_kinds,
     inbox::helpers::{DeliveredVote, list_inbox_ids},
     support::{MIGRATOR, TestApp},
@@ -62,4 +64,32 @@ async fn concurrent_vote_does_not_outlive_the_block(pool: PgPool) {
 
     assert_eq!(app.count_rows("votes").await, 0);
     assert_eq!(app.count_rows("notifications").await, 0);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn block_deletes_notifications_of_asks_and_named_comments(pool: PgPool) {
+    let (app, minseo, jun) = start_board(pool).await;
+    app.insert_friendship(&minseo, &jun).await;
+    let post = create_post(&app, &minseo, Authorship::Named).await;
+    create_comment(&app, &jun, &post, Authorship::Named).await;
+    create_ask(&jun).await;
+    assert_eq!(
+        list_notification_kinds(&app, &minseo).await,
+        ["ask", "comment"]
+    );
+
+    block_student(&minseo, &jun).await;
+
+    assert!(list_notification_kinds(&app, &minseo).await.is_empty());
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn block_keeps_the_notification_of_an_anonymous_comment(pool: PgPool) {
+    let (app, minseo, jun) = start_board(pool).await;
+    let post = create_post(&app, &minseo, Authorship::Named).await;
+    create_comment(&app, &jun, &post, Authorship::Anonymous).await;
+
+    block_student(&minseo, &jun).await;
+
+    assert_eq!(list_notification_kinds(&app, &minseo).await, ["comment"]);
 }
