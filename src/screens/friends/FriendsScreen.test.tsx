@@ -8,15 +8,15 @@ import { renderApp } from '../../../test/renderApp';
 const friend = buildSchoolmate({ nickname: 'Minseo', mutualFriendCount: 3 });
 const requester = buildSchoolmate({ nickname: 'Nari', relationship: 'request_received' });
 const addressee = buildSchoolmate({ nickname: 'Hyewon', relationship: 'request_sent' });
-const stranger = buildSchoolmate({ nickname: 'Dohyun', relationship: 'none' });
+const nonFriend = buildSchoolmate({ nickname: 'Dohyun', relationship: 'none' });
 
 function createApi() {
 	return new FakeApi()
 		.setReply('GET /friends', buildPage([friend]))
 		.setReply('GET /friend-requests/received', buildPage([requester]))
 		.setReply('GET /friend-requests/sent', buildPage([addressee]))
-		.setReply('GET /friend-suggestions', { items: [{ ...stranger, isClassmate: true }] })
-		.setReply('GET /students', buildPage([stranger]));
+		.setReply('GET /friend-suggestions', { items: [{ ...nonFriend, isClassmate: true }] })
+		.setReply('GET /students', buildPage([nonFriend]));
 }
 
 async function renderFriends(section, options = {}) {
@@ -113,7 +113,7 @@ test.each([
 
 test('"Show more" loads the next page of sent requests', async () => {
 	const api = createApi().setReply('GET /friend-requests/sent', ({ query }) =>
-		query.cursor ? buildPage([stranger]) : buildPage([addressee], 'next'),
+		query.cursor ? buildPage([nonFriend]) : buildPage([addressee], 'next'),
 	);
 	const { pressButton } = await renderFriends('requests', { api });
 
