@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
 import { FLOATING_SHADOW, radii, spacing, useAppTheme } from '../theme';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
@@ -35,6 +36,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
+	const isSmallScreen = useIsSmallScreen();
 
 	useAnnouncement(title);
 	useHardwareBack(() => onResult(false));
@@ -51,7 +53,9 @@ export function ConfirmDialog({
 				style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
 			>
 				<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-					{icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'info'} size={56} />}
+					{icon && !isSmallScreen && (
+						<IconTile icon={icon} tone={isDestructive ? 'error' : 'info'} size={56} />
+					)}
 					<Headline title={title} message={message} titleVariant="heading" />
 					<View style={styles.buttons}>
 						<Button

@@ -52,7 +52,9 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
 	track: { flexDirection: 'row', padding: 3, borderRadius: radii.pill },
 	segment: {
-		flex: 1,
+		// Not `flex: 1`: a third of a narrow screen is too little for a label with a badge.
+		flexGrow: 1,
+		flexShrink: 1,
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'center',
