@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { buildMe, buildSchool } from '../../../test/factories/account';
@@ -124,13 +124,15 @@ test('a refusal keeps the draft', async () => {
 
 test('a timeout keeps the draft and its clientId', async () => {
 	const app = await startDraft();
-	jest.useFakeTimers({ advanceTimers: true });
 	app.api.setReply('POST /posts', neverRespond);
-	await app.user.press(getButton('Post anonymously'));
+	// Reading a request body needs the real microtask queue.
+	jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+	fireEvent.press(getButton('Post anonymously'));
 	await waitFor(() => expect(app.api.getRequests('POST /posts')).toHaveLength(1));
 
-	await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS));
+	await act(async () => jest.advanceTimersByTime(REQUEST_TIMEOUT_MS));
 	await screen.findByText(/took too long/);
+	jest.useRealTimers();
 
 	app.api.setReply('POST /posts', savedPost);
 	expect(await publishDraft(app)).toEqual(app.api.getRequests('POST /posts')[0].body);
