@@ -28,12 +28,12 @@ create index on posts (author_id, created_at, id);
 create index on posts (school_id, event_date, created_at, id) where event_date is not null;
 
 create table post_likes (
-    user_id uuid not null references users on delete cascade,
     post_id uuid not null references posts on delete cascade,
-    primary key (user_id, post_id)
+    user_id uuid not null references users on delete cascade,
+    primary key (post_id, user_id)
 );
 
-create index on post_likes (post_id);
+create index on post_likes (user_id);
 
 -- A row outlives its comments and its author, so a number never passes to another student.
 create table comment_pseudonyms (
@@ -144,8 +144,9 @@ create function find_visible_posts(viewer_id uuid)
 returns setof visible_post language sql stable as $$
     select posts.id, category, title, body, photo_ids, event_date, hidden, like_count, comment_count,
         created_at, edited_at,
+        -- With `exists`, the planner would hash every like of the viewer.
         like_count > 0
-            and exists (select from post_likes where user_id = viewer_id and post_id = posts.id),
+            and (select true from post_likes where post_id = posts.id and user_id = viewer_id) is true,
         author_id is not null and author_id = viewer_id,
         byline.*
     from posts,

@@ -67,9 +67,8 @@ pub async fn search_posts(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Post>>> {
     let search_text = SEARCH_QUERY.validate_format(&search.q)?;
-    let words: Vec<String> = search_text.split_whitespace().map(String::from).collect();
     let posts =
-        queries::search_posts(&state.pool, viewer.id, &words, page.get_upper_bound()).await?;
+        queries::search_posts(&state.pool, viewer.id, search_text, page.get_upper_bound()).await?;
     Ok(Json(build_page(&state, posts)))
 }
 

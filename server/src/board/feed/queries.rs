@@ -10,7 +10,9 @@ use crate::{
     pagination::{Cursor, FETCH_LIMIT},
 };
 
-const MAX_UPCOMING_DATE_COUNT: i64 = 10;
+// The limits are literals: with a parameter, PostgreSQL plans the statement anew on every call,
+// which takes longer than running it.
+const _: () = assert!(FETCH_LIMIT == 21);
 
 pub async fn list_all_posts(
     pool: &PgPool,
@@ -20,11 +22,10 @@ pub async fn list_all_posts(
     sqlx::query_scalar!(
         r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
            where (created_at, id) < ($2, $3)
-           order by created_at desc, id desc limit $4"#,
+           order by created_at desc, id desc limit 21"#,
         viewer_id,
         upper_bound.timestamp,
         upper_bound.id,
-        FETCH_LIMIT,
     )
     .fetch_all(pool)
     .await
@@ -39,12 +40,11 @@ pub async fn list_category_posts(
     sqlx::query_scalar!(
         r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
            where category = $2 and (created_at, id) < ($3, $4)
-           order by created_at desc, id desc limit $5"#,
+           order by created_at desc, id desc limit 21"#,
         viewer_id,
         category as PostCategory,
         upper_bound.timestamp,
         upper_bound.id,
-        FETCH_LIMIT,
     )
     .fetch_all(pool)
     .await
@@ -58,11 +58,10 @@ pub async fn list_own_posts(
     sqlx::query_scalar!(
         r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
            where is_author and (created_at, id) < ($2, $3)
-           order by created_at desc, id desc limit $4"#,
+           order by created_at desc, id desc limit 21"#,
         author_id,
         upper_bound.timestamp,
         upper_bound.id,
-        FETCH_LIMIT,
     )
     .fetch_all(pool)
     .await
@@ -73,24 +72,31 @@ pub async fn list_own_posts(
 pub async fn search_posts(
     pool: &PgPool,
     viewer_id: Uuid,
-    words: &[String],
+    search_text: &str,
     upper_bound: Cursor,
 ) -> sqlx::Result<Vec<VisiblePost>> {
+    let words = search_text.split_whitespace();
+    let patterns: Vec<String> = words.map(build_substring_pattern).collect();
     sqlx::query_scalar!(
         r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
-           where (created_at, id) < ($3, $4) and not exists (
-               select from unnest($2::text[]) word
-               where strpos(lower(title || ' ' || body), lower(word)) = 0
-           )
-           order by created_at desc, id desc limit $5"#,
+           where (created_at, id) < ($3, $4) and title || ' ' || body ilike all($2)
+           order by created_at desc, id desc limit 21"#,
         viewer_id,
-        words,
+        &patterns,
         upper_bound.timestamp,
         upper_bound.id,
-        FETCH_LIMIT,
     )
     .fetch_all(pool)
     .await
+}
+
+/// A LIKE pattern that matches `word` literally.
+fn build_substring_pattern(word: &str) -> String {
+    let escaped_word = word
+        .replace('\\', r"\\")
+        .replace('%', r"\%")
+        .replace('_', r"\_");
+    format!("%{escaped_word}%")
 }
 
 pub async fn list_upcoming_dates(
@@ -104,10 +110,9 @@ pub async fn list_upcoming_dates(
                event_date as "event_date!"
            from find_visible_posts($1)
            where event_date >= $2
-           order by event_date, created_at, id limit $3"#,
+           order by event_date, created_at, id limit 10"#,
         viewer_id,
         today,
-        MAX_UPCOMING_DATE_COUNT,
     )
     .fetch_all(pool)
     .await

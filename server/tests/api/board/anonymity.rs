@@ -7,10 +7,13 @@ use sqlx::PgPool;
 use super::helpers::{
     Authorship::{Anonymous, Named},
     create_comment, create_post, create_post_with, delete_user_row, get_comments_path,
-    get_like_path, get_post_path, insert_block, list_comment_field, list_field,
-    move_to_another_school, start_board, submit_edit, submit_post,
+    get_like_path, get_post_path, list_comment_field, list_field, move_to_another_school,
+    start_board, submit_edit, submit_post,
 };
-use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
+use crate::{
+    blocks::block_student,
+    support::{MIGRATOR, ResponseExt, TestApp, TestUser},
+};
 
 /// An anonymous post, two anonymous comments and a like, all by `author`.
 struct AnonymousActivity {
@@ -116,7 +119,7 @@ async fn only_the_author_recognizes_anonymous_items(pool: PgPool) {
 async fn blocking_the_author_changes_no_response(pool: PgPool) {
     let activity = AnonymousActivity::create(pool).await;
 
-    let change = insert_block(&activity.app, &activity.reader, &activity.author);
+    let change = block_student(&activity.reader, &activity.author);
 
     activity.assert_unaffected_by(change).await;
 }
@@ -125,7 +128,7 @@ async fn blocking_the_author_changes_no_response(pool: PgPool) {
 async fn block_by_the_author_changes_no_response(pool: PgPool) {
     let activity = AnonymousActivity::create(pool).await;
 
-    let change = insert_block(&activity.app, &activity.author, &activity.reader);
+    let change = block_student(&activity.author, &activity.reader);
 
     activity.assert_unaffected_by(change).await;
 }
@@ -170,7 +173,7 @@ async fn erasure_of_the_author_changes_no_response(pool: PgPool) {
 async fn anonymous_post_of_a_blocked_student_accepts_likes_and_comments(pool: PgPool) {
     let (app, author, reader) = start_board(pool).await;
     let post = create_post(&app, &author, Anonymous).await;
-    insert_block(&app, &reader, &author).await;
+    block_student(&reader, &author).await;
 
     reader.put(&get_like_path(&post)).await.expect_json();
     create_comment(&app, &reader, &post, Named).await;
@@ -187,7 +190,7 @@ async fn anonymous_post_of_a_blocked_student_accepts_likes_and_comments(pool: Pg
 async fn anonymous_comment_of_a_blocked_student_notifies_the_author_of_the_post(pool: PgPool) {
     let (app, author, reader) = start_board(pool).await;
     let post = create_post(&app, &author, Anonymous).await;
-    insert_block(&app, &author, &reader).await;
+    block_student(&author, &reader).await;
 
     create_comment(&app, &reader, &post, Anonymous).await;
 

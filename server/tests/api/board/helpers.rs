@@ -132,16 +132,6 @@ pub async fn set_hidden(app: &TestApp, table: &str, item: &Value, is_hidden: boo
         .unwrap();
 }
 
-pub async fn insert_block(app: &TestApp, blocker: &TestUser, blocked: &TestUser) {
-    sqlx::query("insert into blocks (blocker_id, blocked_id, created_at) values ($1, $2, $3)")
-        .bind(blocker.id)
-        .bind(blocked.id)
-        .bind(app.state.clock.now())
-        .execute(&app.pool)
-        .await
-        .unwrap();
-}
-
 pub async fn move_to_another_school(app: &TestApp, student: &TestUser) {
     sqlx::query("update users set school_id = $2 where id = $1")
         .bind(student.id)

@@ -4,10 +4,13 @@ use sqlx::PgPool;
 use super::helpers::{
     Authorship::{Anonymous, Named},
     build_comment_request, create_comment, create_post, create_post_with, get_comment_path,
-    get_comments_path, get_id, get_like_path, get_post_path, insert_block, list_comment_field,
-    list_field, move_to_another_school, set_hidden, start_board, submit_comment, submit_edit,
+    get_comments_path, get_id, get_like_path, get_post_path, list_comment_field, list_field,
+    move_to_another_school, set_hidden, start_board, submit_comment, submit_edit,
 };
-use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
+use crate::{
+    blocks::block_student,
+    support::{MIGRATOR, ResponseExt, TestApp, TestUser},
+};
 
 async fn create_dated_post(app: &TestApp, author: &TestUser) -> Value {
     let content = json!({ "anonymous": false, "category": "exam", "eventDate": "2027-03-10" });
@@ -110,7 +113,7 @@ async fn named_post_of_a_blocked_student_is_invisible(pool: PgPool) {
     let (app, author, reader) = start_board(pool).await;
     let post = create_dated_post(&app, &author).await;
 
-    insert_block(&app, &reader, &author).await;
+    block_student(&reader, &author).await;
 
     assert_post_invisible(&reader, &post).await;
 }
@@ -120,7 +123,7 @@ async fn named_post_is_invisible_to_a_student_whom_its_author_blocks(pool: PgPoo
     let (app, author, reader) = start_board(pool).await;
     let post = create_dated_post(&app, &author).await;
 
-    insert_block(&app, &author, &reader).await;
+    block_student(&author, &reader).await;
 
     assert_post_invisible(&reader, &post).await;
 }
@@ -152,7 +155,7 @@ async fn named_post_of_a_suspended_student_stays_visible(pool: PgPool) {
 async fn named_comment_of_a_blocked_student_is_neither_shown_nor_notified(pool: PgPool) {
     let (app, author, reader) = start_board(pool).await;
     let post = create_post(&app, &author, Anonymous).await;
-    insert_block(&app, &author, &reader).await;
+    block_student(&author, &reader).await;
 
     create_comment(&app, &reader, &post, Named).await;
 
