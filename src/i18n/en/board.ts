@@ -91,7 +91,7 @@ export const board = {
 	},
 	identity: {
 		title: 'Post as',
-		anonymousMessage: 'Not even moderators see who you are.',
+		anonymousMessage: 'Even moderators see no name.',
 		namedMessage: 'Your school sees your nickname.',
 		anonymousDisabled: 'Your school has turned this off.',
 		staysAnonymous: 'This post stays anonymous.',
@@ -99,7 +99,8 @@ export const board = {
 	},
 	photos: {
 		add: 'Add photos',
-		hint: 'Up to {{max}}. We remove location and camera data.',
+		hint: 'Up to {{max}}. Location data is removed.',
+		uploadFailed: 'A photo didn’t upload. Retry it or remove it.',
 		choose: 'Choose from library',
 		take: 'Take a photo',
 	},

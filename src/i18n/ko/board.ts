@@ -95,7 +95,7 @@ export const board = {
 	},
 	identity: {
 		title: '작성자 표시',
-		anonymousMessage: '학교 관리자도 누가 썼는지 볼 수 없어요.',
+		anonymousMessage: '관리자에게도 이름이 안 보여요.',
 		namedMessage: '우리 학교에 내 닉네임이 보여요.',
 		anonymousDisabled: '우리 학교에서는 쓸 수 없어요.',
 		staysAnonymous: '수정해도 계속 익명으로 보여요.',
@@ -103,7 +103,8 @@ export const board = {
 	},
 	photos: {
 		add: '사진 추가',
-		hint: '{{max}}장까지. 위치와 촬영 정보는 지워져요.',
+		hint: '최대 {{max}}장 · 위치 정보는 지워져요.',
+		uploadFailed: '올리지 못한 사진을 다시 올리거나 지워 주세요.',
 		choose: '앨범에서 선택',
 		take: '사진 찍기',
 	},

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
 		paddingRight: spacing.sm,
 	},
 	author: { flexShrink: 1 },
-	time: { maxWidth: '60%', marginRight: 'auto' },
+	time: { flexShrink: 0, maxWidth: '35%', marginRight: 'auto' },
 	menu: { position: 'absolute', top: 3, right: 0 },
 	thumbnail: {
 		width: THUMBNAIL_SIZE,

@@ -70,7 +70,11 @@ export function PostForm({
 			backButton="close"
 			footer={
 				<>
-					<FieldError message={photos.errorMessage ?? formState.errors.root?.message} />
+					<FieldError
+						message={
+							photos.errorMessage ? t('photos.uploadFailed') : formState.errors.root?.message
+						}
+					/>
 					<Button
 						label={isEditing ? t('compose.save') : publishLabel}
 						disabled={!photos.isReady}

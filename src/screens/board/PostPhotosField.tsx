@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { AttachmentTile } from '../../components/AttachmentTile';
+import { FieldError } from '../../components/FieldError';
 import { FieldGroup } from '../../components/FieldGroup';
 import { NavigationRow } from '../../components/NavigationRow';
 import type { PhotoAttachments } from '../../hooks/usePhotoAttachments';
@@ -39,6 +40,7 @@ export function PostPhotosField({ photos }: { photos: PhotoAttachments }): React
 					</View>
 				)}
 			</FieldGroup>
+			<FieldError message={photos.errorMessage} />
 			<ActionSheet
 				isOpen={isSheetOpen}
 				title={t('photos.add')}
