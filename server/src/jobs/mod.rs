@@ -7,9 +7,10 @@ use apalis_cron::{CronScheduler, Tick};
 use cron::Schedule;
 use futures_util::future::{BoxFuture, try_join_all};
 
-use crate::{auth, billing, passkeys, rate_limit, state::AppState, uploads};
+use crate::{auth, billing, passkeys, rate_limit, reports, state::AppState, uploads};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
+const EVERY_HOUR: &str = "0 0 * * * *";
 
 struct Job {
     name: &'static str,
@@ -33,6 +34,11 @@ static JOBS: &[Job] = &[
         name: "delete_expired_rate_limits",
         schedule: EVERY_MINUTE,
         run: |state| Box::pin(rate_limit::delete_expired_rate_limits(state)),
+    },
+    Job {
+        name: "delete_expired_snapshots",
+        schedule: EVERY_HOUR,
+        run: |state| Box::pin(reports::snapshots::delete_expired_snapshots(state)),
     },
     Job {
         name: "delete_unused_uploads",

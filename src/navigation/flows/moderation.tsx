@@ -1,4 +1,5 @@
-import { BlankTabScreen } from '../BlankScreens';
+import { ModerationHistoryScreen } from '../../screens/moderation/ModerationHistoryScreen';
+import { ModerationScreen } from '../../screens/moderation/ModerationScreen';
 import { Stack } from '../Stack';
 
 export type ModerationParamList = {
@@ -6,4 +7,9 @@ export type ModerationParamList = {
 	ModerationHistory: undefined;
 };
 
-export const moderationTabScreens = <Stack.Screen name="Moderation" component={BlankTabScreen} />;
+export const moderationTabScreens = (
+	<>
+		<Stack.Screen name="Moderation" component={ModerationScreen} />
+		<Stack.Screen name="ModerationHistory" component={ModerationHistoryScreen} />
+	</>
+);
