@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { boolean, object } from 'yup';
 import { useCurrentUser } from '../../api/account';
 import { type Comment, useCreateComment } from '../../api/comments';
@@ -56,7 +56,15 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
 	return (
 		<>
 			<FieldError message={errors.text?.message ?? errors.root?.message} />
-			<View role="radiogroup" aria-label={t('comment.identity')} style={styles.identities}>
+			<ScrollView
+				horizontal
+				role="radiogroup"
+				aria-label={t('comment.identity')}
+				showsHorizontalScrollIndicator={false}
+				keyboardShouldPersistTaps="always"
+				style={styles.identityRow}
+				contentContainerStyle={styles.identities}
+			>
 				{/* A selected choice stays when the school disables it: only the student may drop anonymity. */}
 				{(canBeAnonymous || anonymous.value) && (
 					<Chip
@@ -72,7 +80,7 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
 					isSelected={!anonymous.value}
 					onPress={() => anonymous.onChange(false)}
 				/>
-			</View>
+			</ScrollView>
 			<ComposerBar
 				label={t('comment.label')}
 				placeholder={t(
@@ -90,5 +98,6 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
 }
 
 const styles = StyleSheet.create({
-	identities: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+	identityRow: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+	identities: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
