@@ -14,10 +14,19 @@ async function seedBoardCases(context: SeedContext): Promise<void> {
 	const text = 'Nobody wants you in our group project, just quit';
 	await createCase(database, {
 		targetType: 'comment',
-		target: await createComment(database, post, geon, { text, anonymous: true, hidden: true, age: { hours: 6 } }),
+		target: await createComment(database, post, geon, {
+			text,
+			anonymous: true,
+			hidden: true,
+			age: { hours: 6 },
+		}),
 		author: geon,
 		isAnonymous: true,
-		reports: [[arin, 'bullying'], [dain, 'bullying'], [bomi, 'about_me']],
+		reports: [
+			[arin, 'bullying'],
+			[dain, 'bullying'],
+			[bomi, 'about_me'],
+		],
 		content: { text, parent_text: postTitle },
 		age: { hours: 5 },
 	});
@@ -27,7 +36,13 @@ async function seedBoardCases(context: SeedContext): Promise<void> {
 	const photoIds = [await createUpload(context, leo, 'festival')];
 	await createCase(database, {
 		targetType: 'post',
-		target: await createPost(database, leo, { title, body, photoIds, anonymous: true, age: { days: 7 } }),
+		target: await createPost(database, leo, {
+			title,
+			body,
+			photoIds,
+			anonymous: true,
+			age: { days: 7 },
+		}),
 		author: leo,
 		isAnonymous: true,
 		reports: [[dain, 'spam']],
@@ -39,8 +54,15 @@ async function seedBoardCases(context: SeedContext): Promise<void> {
 async function seedPrivateCases({ database, students }: SeedContext): Promise<void> {
 	const { arin, daniel, hajun, leo, minjae } = students;
 
-	const ask = await createAsk(database, daniel, { text: 'Should I run for class president?', age: { days: 2 } });
-	const answer = await createAnswer(database, ask, leo, { text: 'Do it and you’ll regret walking home alone', age: { hours: 1 }, isRead: true });
+	const ask = await createAsk(database, daniel, {
+		text: 'Should I run for class president?',
+		age: { days: 2 },
+	});
+	const answer = await createAnswer(database, ask, leo, {
+		text: 'Do it and you’ll regret walking home alone',
+		age: { hours: 1 },
+		isRead: true,
+	});
 	await createCase(database, {
 		targetType: 'answer',
 		target: answer,
@@ -56,7 +78,10 @@ async function seedPrivateCases({ database, students }: SeedContext): Promise<vo
 		targetType: 'user',
 		target: minjae,
 		author: minjae,
-		reports: [[arin, 'not_a_student'], [hajun, 'not_a_student']],
+		reports: [
+			[arin, 'not_a_student'],
+			[hajun, 'not_a_student'],
+		],
 		age: { minutes: 40 },
 	});
 }
@@ -91,9 +116,19 @@ async function seedHistory({ database, students, moderator }: SeedContext): Prom
 		content: { text },
 		age: { hours: 9 },
 	});
-	await createAction(database, moderator, { hours: 8 }, { kind: 'dismiss', case_id: dismissedCaseId });
+	await createAction(
+		database,
+		moderator,
+		{ hours: 8 },
+		{ kind: 'dismiss', case_id: dismissedCaseId },
+	);
 	await createAction(database, moderator, { hours: 7 }, { kind: 'approve' });
-	await createAction(database, moderator, { days: 3 }, { kind: 'reject', reason: 'This ID is from a different school.' });
+	await createAction(
+		database,
+		moderator,
+		{ days: 3 },
+		{ kind: 'reject', reason: 'This ID is from a different school.' },
+	);
 }
 
 export async function seedModeration(context: SeedContext): Promise<void> {

@@ -21,7 +21,12 @@ interface CaseOptions {
 export async function createCase(database: Queryable, options: CaseOptions): Promise<string> {
 	const { author, isAnonymous = false, isUrgent = false, state = 'open' } = options;
 	const createdAt = getPastTime(options.age);
-	const sharedColumns = { target_type: options.targetType, target_id: options.target.id, state, created_at: createdAt };
+	const sharedColumns = {
+		target_type: options.targetType,
+		target_id: options.target.id,
+		state,
+		created_at: createdAt,
+	};
 	const { id } = await insertRow(database, 'report_cases', {
 		...sharedColumns,
 		school_id: author.schoolId,
@@ -36,7 +41,12 @@ export async function createCase(database: Queryable, options: CaseOptions): Pro
 		created_at: createdAt,
 	});
 	for (const [reporter, reason] of options.reports) {
-		await insertRow(database, 'reports', { ...sharedColumns, case_id: id, reporter_id: reporter.id, reason });
+		await insertRow(database, 'reports', {
+			...sharedColumns,
+			case_id: id,
+			reporter_id: reporter.id,
+			reason,
+		});
 	}
 	return id;
 }
@@ -45,7 +55,12 @@ export async function createAction(
 	database: Queryable,
 	moderator: Account,
 	age: Duration,
-	columns: { kind: Schemas['ModerationActionKind']; case_id?: string; reason?: string; suspension_ends_at?: Date },
+	columns: {
+		kind: Schemas['ModerationActionKind'];
+		case_id?: string;
+		reason?: string;
+		suspension_ends_at?: Date;
+	},
 ): Promise<void> {
 	await insertRow(database, 'moderation_actions', {
 		...columns,

@@ -85,14 +85,22 @@ export function useModerationHistory(section: HistorySection): PagedQuery<Modera
 	});
 }
 
-export function useDecideCase(): UseMutationResult<unknown, Error, Decision<Schemas['CaseDecision']>> {
+export function useDecideCase(): UseMutationResult<
+	unknown,
+	Error,
+	Decision<Schemas['CaseDecision']>
+> {
 	const api = useApi();
 	return useDecision(moderationKeys.cases, ({ id, body }) =>
 		api.POST('/moderation/cases/{id}/decision', { params: { path: { id } }, body }),
 	);
 }
 
-export function useDecideVerification(): UseMutationResult<unknown, Error, Decision<Schemas['VerificationDecision']>> {
+export function useDecideVerification(): UseMutationResult<
+	unknown,
+	Error,
+	Decision<Schemas['VerificationDecision']>
+> {
 	const api = useApi();
 	return useDecision(moderationKeys.verifications, ({ id, body }) =>
 		api.POST('/moderation/verifications/{id}/decision', { params: { path: { id } }, body }),
@@ -104,7 +112,8 @@ export function useLiftSuspension(): UseMutationResult<unknown, Error, string> {
 	const api = useApi();
 	const queryClient = useQueryClient();
 	return useMutation({
-		mutationFn: (id) => api.DELETE('/moderation/cases/{id}/suspension', { params: { path: { id } } }),
+		mutationFn: (id) =>
+			api.DELETE('/moderation/cases/{id}/suspension', { params: { path: { id } } }),
 		onSettled() {
 			void queryClient.invalidateQueries({ queryKey: moderationKeys.all });
 		},

@@ -27,7 +27,9 @@ test.each([
 		createReport = useCreateReport();
 		return null;
 	}
-	await renderInApp(<HookProbe />, { api: new FakeApi().setReply('POST /reports', { isTakedown: false }) });
+	await renderInApp(<HookProbe />, {
+		api: new FakeApi().setReply('POST /reports', { isTakedown: false }),
+	});
 	queryClient.setQueryData(queryKey, data);
 
 	await act(() => createReport.mutateAsync({ targetType, targetId: item.id, reason: 'spam' }));

@@ -48,7 +48,10 @@ export function useCreateReport(): UseMutationResult<ReportOutcome, Error, Repor
 }
 
 /** Invalidation alone would leave the item readable offline. */
-function removeCachedTarget(queryClient: QueryClient, { targetType, targetId }: ReportRequest): void {
+function removeCachedTarget(
+	queryClient: QueryClient,
+	{ targetType, targetId }: ReportRequest,
+): void {
 	function removeFromLists(queryKey: QueryKey): void {
 		updateCachedItems<{ id: string }>(queryClient, queryKey, (items) =>
 			items.filter(({ id }) => id !== targetId),

@@ -1,7 +1,13 @@
 import { createPost } from '../../dev/seed/board';
 import { createUniqueEmail } from '../../dev/seed/builders';
 import { expect, test } from './support/fixtures';
-import { acceptRules, openIdPhotoSheet, pickFromLibrary, selectGradeAndClass, selectSchool } from './support/onboardingSteps';
+import {
+	acceptRules,
+	openIdPhotoSheet,
+	pickFromLibrary,
+	selectGradeAndClass,
+	selectSchool,
+} from './support/onboardingSteps';
 import type { Phone } from './support/phone';
 import { openReportSheet, openVerificationQueue, sendReport } from './support/reportSteps';
 
@@ -23,13 +29,20 @@ async function sendIdPhoto(phone: Phone) {
 	await phone.getByText('Your ID is waiting for review').waitFor();
 }
 
-test('acceptance 11: the third report hides a post for non-moderators', async ({ createStudent, createModerator, createApiClient, openApp, database }) => {
+test('acceptance 11: the third report hides a post for non-moderators', async ({
+	createStudent,
+	createModerator,
+	createApiClient,
+	openApp,
+	database,
+}) => {
 	const post = await createPost(database, await createStudent(), POST);
 	await createPost(database, await createStudent(), { title: 'Lunch menu', age: { hours: 1 } });
 	await reportPost(await createApiClient(await createStudent()), post);
 	await reportPost(await createApiClient(await createStudent()), post);
 	const readerApi = await createApiClient(await createStudent());
-	const listTitles = async () => (await readerApi.GET('/posts')).data.items.map(({ title }) => title);
+	const listTitles = async () =>
+		(await readerApi.GET('/posts')).data.items.map(({ title }) => title);
 	expect(await listTitles()).toEqual([POST.title, 'Lunch menu']);
 
 	const reporterPhone = await openApp(await createStudent());
@@ -47,7 +60,11 @@ test('acceptance 11: the third report hides a post for non-moderators', async ({
 	await expect(moderatorPhone.getByText('Hidden until reviewed')).toBeVisible();
 });
 
-test('a post reported from its own screen is gone after an offline restart', async ({ createStudent, openApp, database }) => {
+test('a post reported from its own screen is gone after an offline restart', async ({
+	createStudent,
+	openApp,
+	database,
+}) => {
 	await createPost(database, await createStudent(), POST);
 	await createPost(database, await createStudent(), { title: 'Lunch menu' });
 	const phone = await openApp(await createStudent());
@@ -67,7 +84,11 @@ test('a post reported from its own screen is gone after an offline restart', asy
 	await expect(phone.getByText(POST.title)).toHaveCount(0);
 });
 
-test('an ID photo is rejected, sent again and approved', async ({ createModerator, openApp, school }) => {
+test('an ID photo is rejected, sent again and approved', async ({
+	createModerator,
+	openApp,
+	school,
+}) => {
 	const moderatorPhone = await openApp(await createModerator());
 	const phone = await openApp({ email: createUniqueEmail() });
 	await acceptRules(phone);
@@ -90,9 +111,18 @@ test('an ID photo is rejected, sent again and approved', async ({ createModerato
 	await expect(phone.page.getByRole('textbox', { name: 'Nickname' })).toBeVisible();
 });
 
-test('a suspension and its lifting reach the anonymous author’s open app', async ({ createStudent, createModerator, createApiClient, openApp, database }) => {
+test('a suspension and its lifting reach the anonymous author’s open app', async ({
+	createStudent,
+	createModerator,
+	createApiClient,
+	openApp,
+	database,
+}) => {
 	const author = await createStudent();
-	await reportPost(await createApiClient(await createStudent()), await createPost(database, author, POST));
+	await reportPost(
+		await createApiClient(await createStudent()),
+		await createPost(database, author, POST),
+	);
 	const authorPhone = await openApp(author);
 	const banner = authorPhone.page.getByRole('button', { name: /Suspended until.*spam or scams/ });
 	const phone = await openApp(await createModerator());

@@ -1,11 +1,23 @@
-import type { ModerationAction, PendingVerification, ReportCase, ReportSnapshot } from '../../src/api/moderation';
+import type {
+	ModerationAction,
+	PendingVerification,
+	ReportCase,
+	ReportSnapshot,
+} from '../../src/api/moderation';
 import { FakeApi } from '../fakeApi';
 import { buildPage } from './pagination';
 
 const CREATED_AT = '2027-01-05T09:00:00Z';
 
 export function buildSnapshot(overrides: Partial<ReportSnapshot> = {}): ReportSnapshot {
-	return { authorNickname: null, title: null, text: 'Just quit', parentText: null, photos: [], ...overrides };
+	return {
+		authorNickname: null,
+		title: null,
+		text: 'Just quit',
+		parentText: null,
+		photos: [],
+		...overrides,
+	};
 }
 
 export function buildReportCase(overrides: Partial<ReportCase> = {}): ReportCase {

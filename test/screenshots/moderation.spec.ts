@@ -4,7 +4,10 @@ import { buildPage } from '../factories/pagination';
 import { captureScreen, test } from './support/fixtures';
 
 function tapFirstButton(phone, key) {
-	return phone.page.getByRole('button', { name: phone.t(key), exact: true }).first().click();
+	return phone.page
+		.getByRole('button', { name: phone.t(key), exact: true })
+		.first()
+		.click();
 }
 
 test('cases', async ({ openApp, seed }) => {

@@ -22,7 +22,9 @@ test('named post', async ({ openApp, seed, database }) => {
 	await captureScreen(phone, 'help');
 	await phone.getByText(phone.t('safety:anonymity.title')).click();
 	await captureScreen(phone, 'anonymity');
-	await phone.getByText(phone.t('safety:anonymity.topics.operator.message')).scrollIntoViewIfNeeded();
+	await phone
+		.getByText(phone.t('safety:anonymity.topics.operator.message'))
+		.scrollIntoViewIfNeeded();
 	await captureScreen(phone, 'anonymity limits');
 });
 

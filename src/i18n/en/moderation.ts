@@ -1,6 +1,13 @@
 export const moderation = {
 	offline: 'Decisions need a connection.',
-	targetTypes: { post: 'Post', comment: 'Comment', ask: 'Ask', answer: 'Answer', message: 'Message', user: 'Student' },
+	targetTypes: {
+		post: 'Post',
+		comment: 'Comment',
+		ask: 'Ask',
+		answer: 'Answer',
+		message: 'Message',
+		user: 'Student',
+	},
 	reasons: {
 		about_me: 'About the reporter',
 		bullying: 'Bullying',
@@ -12,7 +19,11 @@ export const moderation = {
 		not_a_student: 'Not a student',
 		other: 'Other',
 	},
-	visibility: { visible: 'Not hidden yet', hidden: 'Hidden until you decide', deleted: 'Deleted after the report' },
+	visibility: {
+		visible: 'Not hidden yet',
+		hidden: 'Hidden until you decide',
+		deleted: 'Deleted after the report',
+	},
 	cases: {
 		title: 'Reports',
 		heading_one: '{{type}} · {{count}} report',
@@ -39,14 +50,17 @@ export const moderation = {
 		hide: {
 			action: 'Hide',
 			title: 'Hide this for good?',
-			message: 'Other students won’t see it again, and whoever reported it is told that it was removed.',
+			message:
+				'Other students won’t see it again, and whoever reported it is told that it was removed.',
 			userMessage: 'The reported profile photo is removed. The account stays as it is.',
 		},
 		require_photo: {
 			action: 'Ask for student ID',
 			title: 'Ask for a student ID?',
-			message: 'This content is hidden, and its author can’t use Hallnote until a moderator approves their ID.',
-			userMessage: 'They can’t use Hallnote until a moderator approves their ID. A reported profile photo is removed.',
+			message:
+				'This content is hidden, and its author can’t use Hallnote until a moderator approves their ID.',
+			userMessage:
+				'They can’t use Hallnote until a moderator approves their ID. A reported profile photo is removed.',
 		},
 	},
 	reasonField: {
@@ -59,11 +73,17 @@ export const moderation = {
 		title: 'Suspend the author',
 		namedTitle: 'Suspend {{nickname}}',
 		messages: {
-			anonymous: 'Hides this content and stops them posting, voting and chatting. You won’t learn who they are.',
+			anonymous:
+				'Hides this content and stops them posting, voting and chatting. You won’t learn who they are.',
 			named: 'Hides this content and stops them posting, voting and chatting.',
 			user: 'Stops them posting, voting and chatting. A reported profile photo is removed.',
 		},
-		durations: { one_day: '1 day', seven_days: '7 days', thirty_days: '30 days', until_lifted: 'No end' },
+		durations: {
+			one_day: '1 day',
+			seven_days: '7 days',
+			thirty_days: '30 days',
+			until_lifted: 'No end',
+		},
 		submit: {
 			one_day: 'Suspend for 1 day',
 			seven_days: 'Suspend for 7 days',
@@ -103,7 +123,10 @@ export const moderation = {
 		message: 'The photo is deleted, and the student can send a new one.',
 		submit: 'Reject ID',
 		presets: {
-			unreadable: { label: 'Hard to read', reason: 'The photo is hard to read. Please take it again in good light.' },
+			unreadable: {
+				label: 'Hard to read',
+				reason: 'The photo is hard to read. Please take it again in good light.',
+			},
 			otherSchool: { label: 'Other school', reason: 'This ID is from a different school.' },
 			notAnId: { label: 'Not an ID', reason: 'The photo doesn’t show a current student ID.' },
 		},

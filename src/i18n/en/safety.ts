@@ -72,13 +72,29 @@ export const safety = {
 			kept: 'Already reviewed',
 		},
 		results: {
-			received: { title: 'It’s hidden for you', message: 'A moderator will review it, and we’ll tell you whether it was removed.' },
-			userReceived: { title: 'Your report was sent', message: 'A moderator will review it. What happens to someone’s account stays private.' },
-			takedown: { title: 'It’s hidden from other students', message: 'It stays hidden until a moderator reviews it. We’ll tell you what they decide.' },
-			unavailable: { title: 'No report was sent', message: 'This was hidden or removed before your report arrived.' },
-			kept: { title: 'A moderator kept this', message: 'You can’t report it again. If it still worries you, get help below.' },
+			received: {
+				title: 'It’s hidden for you',
+				message: 'A moderator will review it, and we’ll tell you whether it was removed.',
+			},
+			userReceived: {
+				title: 'Your report was sent',
+				message: 'A moderator will review it. What happens to someone’s account stays private.',
+			},
+			takedown: {
+				title: 'It’s hidden from other students',
+				message: 'It stays hidden until a moderator reviews it. We’ll tell you what they decide.',
+			},
+			unavailable: {
+				title: 'No report was sent',
+				message: 'This was hidden or removed before your report arrived.',
+			},
+			kept: {
+				title: 'A moderator kept this',
+				message: 'You can’t report it again. If it still worries you, get help below.',
+			},
 		},
-		noModerator: 'Your school has no moderator yet, so the review will wait. If it can’t, write to {{supportEmail}}.',
+		noModerator:
+			'Your school has no moderator yet, so the review will wait. If it can’t, write to {{supportEmail}}.',
 		block: 'Block {{nickname}}',
 		blockDescription: 'They won’t be notified.',
 		mute: 'Mute this sender',
@@ -114,20 +130,65 @@ export const safety = {
 			limits: 'What can still give you away',
 		},
 		topics: {
-			votes: { title: 'Votes', message: 'The friend you pick sees your gender and grade. With coins they can unlock your class and, letter by letter, your whole nickname.' },
-			answers: { title: 'Answers to Asks', message: 'Your friend can unlock your grade, and nothing more, even with Prime.' },
-			board: { title: 'Anonymous posts and comments', message: 'No hints at all. A label like “Anonymous 2” is yours within one post only.' },
+			votes: {
+				title: 'Votes',
+				message:
+					'The friend you pick sees your gender and grade. With coins they can unlock your class and, letter by letter, your whole nickname.',
+			},
+			answers: {
+				title: 'Answers to Asks',
+				message: 'Your friend can unlock your grade, and nothing more, even with Prime.',
+			},
+			board: {
+				title: 'Anonymous posts and comments',
+				message: 'No hints at all. A label like “Anonymous 2” is yours within one post only.',
+			},
 			interest: { title: 'Showing interest', message: 'They see your grade, never your name.' },
-			named: { title: 'Your own Asks and chats', message: 'These aren’t anonymous. They show your nickname and photo.' },
-			moderators: { title: 'Moderators don’t see who', message: 'They can hide something anonymous and suspend its author without learning the name.' },
-			timing: { title: 'Delivered a little later', message: 'Votes, answers and interest arrive in batches, and nobody sees when you’re online.' },
-			smallGrades: { title: 'Small grades stay hidden', message: 'Your grade is a hint only if at least 3 students here share it.' },
-			photos: { title: 'Photos are cleaned', message: 'We remove the location and camera details from every photo.' },
-			authenticity: { title: 'Everything is real', message: 'We never make up a vote, an answer or interest.' },
-			writing: { title: 'What you write', message: 'Friends may know your style, a photo, or a detail only you could know.' },
-			comparison: { title: 'Small groups', message: 'Someone with few friends, or an Ask sent to only a few, makes guessing easy. Friends can also compare notes.' },
-			blocking: { title: 'Blocking', message: 'A block removes your votes for each other, which can be noticed. Answers and anonymous posts stay.' },
-			operator: { title: 'Our records', message: 'Hallnote stores who wrote what. The people who run it can look that up, and the law may require them to.' },
+			named: {
+				title: 'Your own Asks and chats',
+				message: 'These aren’t anonymous. They show your nickname and photo.',
+			},
+			moderators: {
+				title: 'Moderators don’t see who',
+				message:
+					'They can hide something anonymous and suspend its author without learning the name.',
+			},
+			timing: {
+				title: 'Delivered a little later',
+				message:
+					'Votes, answers and interest arrive in batches, and nobody sees when you’re online.',
+			},
+			smallGrades: {
+				title: 'Small grades stay hidden',
+				message: 'Your grade is a hint only if at least 3 students here share it.',
+			},
+			photos: {
+				title: 'Photos are cleaned',
+				message: 'We remove the location and camera details from every photo.',
+			},
+			authenticity: {
+				title: 'Everything is real',
+				message: 'We never make up a vote, an answer or interest.',
+			},
+			writing: {
+				title: 'What you write',
+				message: 'Friends may know your style, a photo, or a detail only you could know.',
+			},
+			comparison: {
+				title: 'Small groups',
+				message:
+					'Someone with few friends, or an Ask sent to only a few, makes guessing easy. Friends can also compare notes.',
+			},
+			blocking: {
+				title: 'Blocking',
+				message:
+					'A block removes your votes for each other, which can be noticed. Answers and anonymous posts stay.',
+			},
+			operator: {
+				title: 'Our records',
+				message:
+					'Hallnote stores who wrote what. The people who run it can look that up, and the law may require them to.',
+			},
 		},
 	},
 };

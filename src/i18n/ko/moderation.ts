@@ -1,6 +1,13 @@
 export const moderation = {
 	offline: '연결된 뒤에 처리할 수 있어요.',
-	targetTypes: { post: '게시글', comment: '댓글', ask: '질문', answer: '답변', message: '메시지', user: '학생' },
+	targetTypes: {
+		post: '게시글',
+		comment: '댓글',
+		ask: '질문',
+		answer: '답변',
+		message: '메시지',
+		user: '학생',
+	},
 	reasons: {
 		about_me: '당사자 신고',
 		bullying: '괴롭힘',
@@ -12,7 +19,11 @@ export const moderation = {
 		not_a_student: '재학생 아님',
 		other: '기타',
 	},
-	visibility: { visible: '아직 숨겨지지 않았어요', hidden: '처리할 때까지 숨겨져요', deleted: '신고된 뒤에 삭제됐어요' },
+	visibility: {
+		visible: '아직 숨겨지지 않았어요',
+		hidden: '처리할 때까지 숨겨져요',
+		deleted: '신고된 뒤에 삭제됐어요',
+	},
 	cases: {
 		title: '신고',
 		heading_other: '{{type}} · 신고 {{count}}건',
@@ -102,7 +113,10 @@ export const moderation = {
 		message: '사진은 삭제되고, 학생은 새 사진을 보낼 수 있어요.',
 		submit: '반려하기',
 		presets: {
-			unreadable: { label: '흐린 사진', reason: '사진을 알아보기 어려워요. 밝은 곳에서 다시 찍어 주세요.' },
+			unreadable: {
+				label: '흐린 사진',
+				reason: '사진을 알아보기 어려워요. 밝은 곳에서 다시 찍어 주세요.',
+			},
 			otherSchool: { label: '다른 학교', reason: '다른 학교의 학생증이에요.' },
 			notAnId: { label: '학생증 아님', reason: '사진에 유효한 학생증이 보이지 않아요.' },
 		},

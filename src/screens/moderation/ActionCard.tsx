@@ -51,12 +51,21 @@ export function ActionCard({ action }: { action: ModerationAction }): ReactEleme
 				time={action.createdAt}
 			/>
 			{kind === 'suspend' && (
-				<Tag label={getSuspensionStatus()} icon="clock-outline" tone={isSuspensionActive ? 'error' : 'neutral'} />
+				<Tag
+					label={getSuspensionStatus()}
+					icon="clock-outline"
+					tone={isSuspensionActive ? 'error' : 'neutral'}
+				/>
 			)}
 			{!!reason && <AppText variant="small">{t('common:suspended.message', { reason })}</AppText>}
 			{reportCase && <CaseContent reportCase={reportCase} />}
 			{reportCase && isSuspensionActive && (
-				<Button size="medium" variant="secondary" label={t('lift.action')} onPress={() => confirmLift(reportCase.id)} />
+				<Button
+					size="medium"
+					variant="secondary"
+					label={t('lift.action')}
+					onPress={() => confirmLift(reportCase.id)}
+				/>
 			)}
 		</Card>
 	);

@@ -19,10 +19,18 @@ export function CardHeader({ title, subtitle, time, leading }: CardHeaderProps):
 			{leading}
 			<View style={styles.fill}>
 				<View style={styles.titleLine}>
-					<AppText role="heading" variant="bodyStrong" style={styles.fill}>{title}</AppText>
-					<AppText variant="caption" color="supportingText">{formatRelativeTime(time)}</AppText>
+					<AppText role="heading" variant="bodyStrong" style={styles.fill}>
+						{title}
+					</AppText>
+					<AppText variant="caption" color="supportingText">
+						{formatRelativeTime(time)}
+					</AppText>
 				</View>
-				{!!subtitle && <AppText variant="small" color="supportingText" numberOfLines={1}>{subtitle}</AppText>}
+				{!!subtitle && (
+					<AppText variant="small" color="supportingText" numberOfLines={1}>
+						{subtitle}
+					</AppText>
+				)}
 			</View>
 		</View>
 	);

@@ -32,7 +32,11 @@ const reasonTones: Record<ReportReason, Tone> = {
 	other: 'neutral',
 };
 
-const visibilityIcons = { visible: 'eye-outline', hidden: 'eye-off-outline', deleted: 'trash-can-outline' } as const;
+const visibilityIcons = {
+	visible: 'eye-outline',
+	hidden: 'eye-off-outline',
+	deleted: 'trash-can-outline',
+} as const;
 
 const buttonProps = { size: 'medium', style: sharedStyles.button } as const;
 
@@ -60,7 +64,10 @@ export function CaseCard({ reportCase, onSuspend }: CaseCardProps): ReactElement
 	return (
 		<Card style={sharedStyles.card}>
 			<CardHeader
-				title={t('cases.heading', { type: t(`targetTypes.${targetType}`), count: reportCase.reportCount })}
+				title={t('cases.heading', {
+					type: t(`targetTypes.${targetType}`),
+					count: reportCase.reportCount,
+				})}
 				time={reportCase.createdAt}
 			/>
 			<View style={sharedStyles.wrappingRow}>
@@ -70,15 +77,33 @@ export function CaseCard({ reportCase, onSuspend }: CaseCardProps): ReactElement
 				))}
 			</View>
 			<CaseContent reportCase={reportCase}>
-				{!isUser && <IconLabel icon={visibilityIcons[visibility]} label={t(`visibility.${visibility}`)} />}
+				{!isUser && (
+					<IconLabel icon={visibilityIcons[visibility]} label={t(`visibility.${visibility}`)} />
+				)}
 			</CaseContent>
 			{reasons.some((reason) => reason === 'threat' || reason === 'self_harm') && (
 				<Notice tone="warning" icon="phone-alert-outline" message={t('cases.emergency')} />
 			)}
 			<View style={sharedStyles.wrappingRow}>
-				<Button {...buttonProps} variant="neutral" label={t('decisions.dismiss.action')} onPress={() => confirmDecision('dismiss')} />
-				{canHide && <Button {...buttonProps} label={t('decisions.hide.action')} onPress={() => confirmDecision('hide')} />}
-				<Button {...buttonProps} variant="destructive" label={t('suspend.action')} onPress={onSuspend} />
+				<Button
+					{...buttonProps}
+					variant="neutral"
+					label={t('decisions.dismiss.action')}
+					onPress={() => confirmDecision('dismiss')}
+				/>
+				{canHide && (
+					<Button
+						{...buttonProps}
+						label={t('decisions.hide.action')}
+						onPress={() => confirmDecision('hide')}
+					/>
+				)}
+				<Button
+					{...buttonProps}
+					variant="destructive"
+					label={t('suspend.action')}
+					onPress={onSuspend}
+				/>
 			</View>
 			{!reportCase.isAnonymous && (
 				<Button

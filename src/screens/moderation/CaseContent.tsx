@@ -23,13 +23,20 @@ export function CaseContent({ reportCase, children }: CaseContentProps): ReactEl
 		<>
 			{snapshots.length === 0 && <Notice tone="neutral" message={t('erased')} />}
 			{snapshots.map((snapshot, index) => (
-				<SnapshotView key={index} snapshot={snapshot} targetType={targetType} isEdited={index > 0} />
+				<SnapshotView
+					key={index}
+					snapshot={snapshot}
+					targetType={targetType}
+					isEdited={index > 0}
+				/>
 			))}
 			{!!(children || isAnonymous || nickname) && (
 				<View style={sharedStyles.details}>
 					{children}
 					{isAnonymous && <IconLabel icon="incognito" label={t('anonymousAuthor')} />}
-					{!!nickname && <IconLabel icon="account-outline" label={t('namedAuthor', { nickname })} />}
+					{!!nickname && (
+						<IconLabel icon="account-outline" label={t('namedAuthor', { nickname })} />
+					)}
 				</View>
 			)}
 		</>

@@ -18,14 +18,26 @@ export function CaseQueue({ onRefresh }: { onRefresh(): unknown }): ReactElement
 			<PagedList
 				query={query}
 				renderItem={(reportCase) => (
-					<CaseCard key={reportCase.id} reportCase={reportCase} onSuspend={() => setSheet({ reportCase, isOpen: true })} />
+					<CaseCard
+						key={reportCase.id}
+						reportCase={reportCase}
+						onSuspend={() => setSheet({ reportCase, isOpen: true })}
+					/>
 				)}
 				getItemKey={({ id }) => id}
 				onRefresh={onRefresh}
 				skeleton={<SkeletonCards count={3} variant="text" />}
-				empty={<EmptyState emoji="🌿" color="teal" title={t('emptyTitle')} message={t('emptyMessage')} />}
+				empty={
+					<EmptyState emoji="🌿" color="teal" title={t('emptyTitle')} message={t('emptyMessage')} />
+				}
 			/>
-			{sheet && <SuspendSheet key={sheet.reportCase.id} {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+			{sheet && (
+				<SuspendSheet
+					key={sheet.reportCase.id}
+					{...sheet}
+					onClose={() => setSheet({ ...sheet, isOpen: false })}
+				/>
+			)}
 		</>
 	);
 }

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildModerator } from '../../../test/factories/account';
-import { buildReportCase, buildSuspensionAction, createModerationApi } from '../../../test/factories/moderation';
+import {
+	buildReportCase,
+	buildSuspensionAction,
+	createModerationApi,
+} from '../../../test/factories/moderation';
 import { buildPage } from '../../../test/factories/pagination';
 import { renderApp } from '../../../test/renderApp';
 

@@ -33,7 +33,11 @@ export function ModerationHistoryScreen(): ReactElement {
 				getItemKey={({ id }) => id}
 				skeleton={<SkeletonCards count={3} variant="text" />}
 				empty={
-					<EmptyState emoji={section === 'actions' ? '📋' : '🌈'} title={t(`history.${section}.emptyTitle`)} message={t(`history.${section}.emptyMessage`)} />
+					<EmptyState
+						emoji={section === 'actions' ? '📋' : '🌈'}
+						title={t(`history.${section}.emptyTitle`)}
+						message={t(`history.${section}.emptyMessage`)}
+					/>
 				}
 			/>
 		</Screen>

@@ -1,6 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildModerator } from '../../../test/factories/account';
-import { buildReportCase, buildSnapshot, createModerationApi } from '../../../test/factories/moderation';
+import {
+	buildReportCase,
+	buildSnapshot,
+	createModerationApi,
+} from '../../../test/factories/moderation';
 import { buildPage } from '../../../test/factories/pagination';
 import { createErrorResponse, failConnection } from '../../../test/fakeApi';
 import { renderApp } from '../../../test/renderApp';
@@ -30,7 +34,9 @@ async function openVerifications() {
 	const app = await openCases();
 	await app.user.press(screen.getByRole('tab', { name: 'Verifications · 1' }));
 	await screen.findByText('Grade 2, class 7');
-	app.api.setReply(DECIDE_VERIFICATION, undefined).setReply('GET /moderation/verifications', buildPage([]));
+	app.api
+		.setReply(DECIDE_VERIFICATION, undefined)
+		.setReply('GET /moderation/verifications', buildPage([]));
 	return app;
 }
 
@@ -50,7 +56,9 @@ test.each([
 	await pressAndConfirm(user, label);
 
 	expect(await screen.findByText('All clear')).toBeOnTheScreen();
-	expect(api.getRequests(DECIDE_CASE)).toMatchObject([{ params: { id: 'case-1' }, body: { action } }]);
+	expect(api.getRequests(DECIDE_CASE)).toMatchObject([
+		{ params: { id: 'case-1' }, body: { action } },
+	]);
 });
 
 test('an anonymous case offers no ID request', async () => {
@@ -67,7 +75,9 @@ test('a user with no avatar has nothing to hide', async () => {
 });
 
 test('a case shows every reported version', async () => {
-	await openCases(buildReportCase({ snapshots: [buildSnapshot(), buildSnapshot({ text: 'Good luck' })] }));
+	await openCases(
+		buildReportCase({ snapshots: [buildSnapshot(), buildSnapshot({ text: 'Good luck' })] }),
+	);
 
 	expect(screen.getByText('Just quit')).toBeOnTheScreen();
 	expect(screen.getByText('Good luck')).toBeOnTheScreen();

@@ -32,17 +32,29 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
 			title={t('common:tabs.moderation')}
 			offlineMessage={t('offline')}
 			headerActions={
-				<IconButton icon="history" label={t('history.title')} variant="outlined" onPress={() => navigation.navigate('ModerationHistory')} />
+				<IconButton
+					icon="history"
+					label={t('history.title')}
+					variant="outlined"
+					onPress={() => navigation.navigate('ModerationHistory')}
+				/>
 			}
 		>
 			<View style={sharedStyles.sectionControl}>
 				<SegmentedControl
-					options={[buildOption('cases', counts?.caseCount), buildOption('verifications', counts?.verificationCount)]}
+					options={[
+						buildOption('cases', counts?.caseCount),
+						buildOption('verifications', counts?.verificationCount),
+					]}
 					value={queue}
 					onChange={showQueue}
 				/>
 			</View>
-			{queue === 'cases' ? <CaseQueue onRefresh={refetchCounts} /> : <VerificationQueue onRefresh={refetchCounts} />}
+			{queue === 'cases' ? (
+				<CaseQueue onRefresh={refetchCounts} />
+			) : (
+				<VerificationQueue onRefresh={refetchCounts} />
+			)}
 		</TabScreen>
 	);
 }

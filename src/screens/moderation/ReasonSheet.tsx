@@ -31,7 +31,14 @@ interface ReasonSheetProps extends SheetState {
 }
 
 /** The form of a decision whose reason the student will read. */
-export function ReasonSheet({ submitLabel, successMessage, presets, onSubmit, children, ...sheetProps }: ReasonSheetProps): ReactElement {
+export function ReasonSheet({
+	submitLabel,
+	successMessage,
+	presets,
+	onSubmit,
+	children,
+	...sheetProps
+}: ReasonSheetProps): ReactElement {
 	const { t } = useTranslation('moderation', { keyPrefix: 'reasonField' });
 	const { showToast, showErrorToast } = useToast();
 	const limits = TEXT_LIMITS.moderationReason;
@@ -76,7 +83,12 @@ export function ReasonSheet({ submitLabel, successMessage, presets, onSubmit, ch
 			/>
 			<View style={sharedStyles.wrappingRow}>
 				{presets.map(({ label, reason }) => (
-					<Chip key={label} label={label} isSelected={field.value === reason} onPress={() => field.onChange(reason)} />
+					<Chip
+						key={label}
+						label={label}
+						isSelected={field.value === reason}
+						onPress={() => field.onChange(reason)}
+					/>
 				))}
 			</View>
 		</Sheet>

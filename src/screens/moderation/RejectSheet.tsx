@@ -20,10 +20,17 @@ export function RejectSheet({ verificationId, ...sheetState }: RejectSheetProps)
 			title={t('reject.title')}
 			submitLabel={t('reject.submit')}
 			successMessage={t('actions.reject')}
-			presets={PRESET_NAMES.map((name) => ({ label: t(`reject.presets.${name}.label`), reason: t(`reject.presets.${name}.reason`) }))}
-			onSubmit={(reason) => decideVerification.mutateAsync({ id: verificationId, body: { action: 'reject', reason } })}
+			presets={PRESET_NAMES.map((name) => ({
+				label: t(`reject.presets.${name}.label`),
+				reason: t(`reject.presets.${name}.reason`),
+			}))}
+			onSubmit={(reason) =>
+				decideVerification.mutateAsync({ id: verificationId, body: { action: 'reject', reason } })
+			}
 		>
-			<AppText variant="small" color="supportingText">{t('reject.message')}</AppText>
+			<AppText variant="small" color="supportingText">
+				{t('reject.message')}
+			</AppText>
 		</ReasonSheet>
 	);
 }

@@ -27,8 +27,12 @@ export function SnapshotView({ snapshot, targetType, isEdited }: SnapshotViewPro
 
 	return (
 		<View style={[styles.snapshot, { backgroundColor: colors.inputSurface }]}>
-			{isEdited && <IconLabel icon="pencil-outline" variant="captionStrong" label={t('content.edited')} />}
-			{!!parentText && <IconLabel icon="reply" variant="caption" label={t('content.parent', { parentText })} />}
+			{isEdited && (
+				<IconLabel icon="pencil-outline" variant="captionStrong" label={t('content.edited')} />
+			)}
+			{!!parentText && (
+				<IconLabel icon="reply" variant="caption" label={t('content.parent', { parentText })} />
+			)}
 			{!!title && <AppText variant="bodyStrong">{title}</AppText>}
 			{!!text && <AppText>{text}</AppText>}
 			{photos.length > 0 && (
@@ -36,10 +40,16 @@ export function SnapshotView({ snapshot, targetType, isEdited }: SnapshotViewPro
 					{photos.map(({ path, thumbnailUrl }, index) => (
 						<PressableScale
 							key={path}
-							aria-label={t('common:photoViewer.photo', { position: index + 1, photoCount: photos.length })}
+							aria-label={t('common:photoViewer.photo', {
+								position: index + 1,
+								photoCount: photos.length,
+							})}
 							onPress={() => navigation.navigate('PhotoViewer', { photoUrls, initialIndex: index })}
 						>
-							<Image source={{ uri: thumbnailUrl }} style={[styles.photo, { backgroundColor: colors.border }]} />
+							<Image
+								source={{ uri: thumbnailUrl }}
+								style={[styles.photo, { backgroundColor: colors.border }]}
+							/>
 						</PressableScale>
 					))}
 				</View>

@@ -26,8 +26,13 @@ export function SuspendSheet({ reportCase, ...sheetState }: SuspendSheetProps): 
 			title={nickname ? t('suspend.namedTitle', { nickname }) : t('suspend.title')}
 			submitLabel={t(`suspend.submit.${duration}`)}
 			successMessage={t('actions.suspend')}
-			presets={PRESET_REASONS.map((reason) => ({ label: t(`reasons.${reason}`), reason: t(`suspend.presets.${reason}`) }))}
-			onSubmit={(reason) => decideCase.mutateAsync({ id, body: { action: 'suspend', duration, reason } })}
+			presets={PRESET_REASONS.map((reason) => ({
+				label: t(`reasons.${reason}`),
+				reason: t(`suspend.presets.${reason}`),
+			}))}
+			onSubmit={(reason) =>
+				decideCase.mutateAsync({ id, body: { action: 'suspend', duration, reason } })
+			}
 		>
 			<AppText variant="small" color="supportingText">
 				{t(`suspend.messages.${targetType === 'user' ? 'user' : contentKind}`)}

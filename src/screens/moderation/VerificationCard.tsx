@@ -42,13 +42,29 @@ export function VerificationCard({ verification, onReject }: VerificationCardPro
 
 	return (
 		<Card style={sharedStyles.card}>
-			<CardHeader title={t('onboarding:status.gradeAndClass', { grade, classNo })} time={verification.createdAt} />
-			{verification.isRequiredByModerator && <Tag label={t('verifications.required')} tone="warning" />}
+			<CardHeader
+				title={t('onboarding:status.gradeAndClass', { grade, classNo })}
+				time={verification.createdAt}
+			/>
+			{verification.isRequiredByModerator && (
+				<Tag label={t('verifications.required')} tone="warning" />
+			)}
 			<IdPhoto url={verification.photoUrl} />
 			<IconLabel icon="delete-clock-outline" label={t('verifications.deletion')} />
 			<View style={sharedStyles.wrappingRow}>
-				<Button size="medium" variant="destructive" label={t('reject.action')} onPress={onReject} style={sharedStyles.button} />
-				<Button size="medium" label={t('approve.action')} onPress={confirmApproval} style={sharedStyles.button} />
+				<Button
+					size="medium"
+					variant="destructive"
+					label={t('reject.action')}
+					onPress={onReject}
+					style={sharedStyles.button}
+				/>
+				<Button
+					size="medium"
+					label={t('approve.action')}
+					onPress={confirmApproval}
+					style={sharedStyles.button}
+				/>
 			</View>
 		</Card>
 	);
@@ -69,7 +85,12 @@ function IdPhoto({ url }: { url: string }): ReactElement {
 			{hasFailed ? (
 				<IconLabel icon="image-off-outline" label={t('common:photoViewer.loadError')} />
 			) : (
-				<Image source={{ uri: url }} resizeMode="contain" onError={() => setHasFailed(true)} style={StyleSheet.absoluteFill} />
+				<Image
+					source={{ uri: url }}
+					resizeMode="contain"
+					onError={() => setHasFailed(true)}
+					style={StyleSheet.absoluteFill}
+				/>
 			)}
 			<View style={styles.zoomTag}>
 				<Tag label={t('verifications.zoom')} icon="magnify-plus-outline" />
@@ -79,6 +100,12 @@ function IdPhoto({ url }: { url: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	photo: { alignItems: 'center', justifyContent: 'center', aspectRatio: ID_CARD_ASPECT_RATIO, borderRadius: radii.sm, overflow: 'hidden' },
+	photo: {
+		alignItems: 'center',
+		justifyContent: 'center',
+		aspectRatio: ID_CARD_ASPECT_RATIO,
+		borderRadius: radii.sm,
+		overflow: 'hidden',
+	},
 	zoomTag: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

@@ -17,14 +17,26 @@ export function VerificationQueue({ onRefresh }: { onRefresh(): unknown }): Reac
 			<PagedList
 				query={query}
 				renderItem={(verification) => (
-					<VerificationCard key={verification.id} verification={verification} onReject={() => setSheet({ verificationId: verification.id, isOpen: true })} />
+					<VerificationCard
+						key={verification.id}
+						verification={verification}
+						onReject={() => setSheet({ verificationId: verification.id, isOpen: true })}
+					/>
 				)}
 				getItemKey={({ id }) => id}
 				onRefresh={onRefresh}
 				skeleton={<SkeletonCards count={2} variant="gradient" />}
-				empty={<EmptyState emoji="🎓" color="blue" title={t('emptyTitle')} message={t('emptyMessage')} />}
+				empty={
+					<EmptyState emoji="🎓" color="blue" title={t('emptyTitle')} message={t('emptyMessage')} />
+				}
 			/>
-			{sheet && <RejectSheet key={sheet.verificationId} {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+			{sheet && (
+				<RejectSheet
+					key={sheet.verificationId}
+					{...sheet}
+					onClose={() => setSheet({ ...sheet, isOpen: false })}
+				/>
+			)}
 		</>
 	);
 }

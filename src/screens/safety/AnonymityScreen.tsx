@@ -49,7 +49,13 @@ export function AnonymityScreen(): ReactElement {
 			{SECTIONS.map(({ name, tone, topics }) => (
 				<FieldGroup key={name} title={t(`sections.${name}`)}>
 					{topics.map(([topic, icon]) => (
-						<Row key={topic} icon={icon} tone={tone} title={t(`topics.${topic}.title`)} subtitle={t(`topics.${topic}.message`)} />
+						<Row
+							key={topic}
+							icon={icon}
+							tone={tone}
+							title={t(`topics.${topic}.title`)}
+							subtitle={t(`topics.${topic}.message`)}
+						/>
 					))}
 				</FieldGroup>
 			))}

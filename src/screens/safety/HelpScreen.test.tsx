@@ -4,7 +4,10 @@ import { buildMe } from '../../../test/factories/account';
 import { renderApp } from '../../../test/renderApp';
 
 async function pressHelpButton(name) {
-	const { user } = await renderApp({ me: buildMe({ supportEmail: 'help@school.example' }), route: { name: 'Help' } });
+	const { user } = await renderApp({
+		me: buildMe({ supportEmail: 'help@school.example' }),
+		route: { name: 'Help' },
+	});
 	await user.press(await screen.findByRole('button', { name }));
 }
 

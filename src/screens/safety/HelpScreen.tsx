@@ -32,7 +32,12 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
 
 	return (
 		<FormScreen title={t('help.title')}>
-			<IntroductionCard color="teal" emoji="💛" title={t('help.heading')} message={t('help.message')} />
+			<IntroductionCard
+				color="teal"
+				emoji="💛"
+				title={t('help.heading')}
+				message={t('help.message')}
+			/>
 			<EmergencyNotice />
 			<FieldGroup title={t('help.helplinesTitle')}>
 				{HELPLINES.map(({ name, phoneNumber }) => (
@@ -53,8 +58,18 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
 				))}
 			</FieldGroup>
 			<FieldGroup title={t('help.appTitle')}>
-				<NavigationRow icon="email-outline" title={t('help.contact')} subtitle={supportEmail} onPress={() => openContact('mailto', supportEmail)} />
-				<NavigationRow icon="shield-check-outline" title={t('anonymity.title')} titleVariant="bodyStrong" onPress={() => navigation.navigate('Anonymity')} />
+				<NavigationRow
+					icon="email-outline"
+					title={t('help.contact')}
+					subtitle={supportEmail}
+					onPress={() => openContact('mailto', supportEmail)}
+				/>
+				<NavigationRow
+					icon="shield-check-outline"
+					title={t('anonymity.title')}
+					titleVariant="bodyStrong"
+					onPress={() => navigation.navigate('Anonymity')}
+				/>
 			</FieldGroup>
 		</FormScreen>
 	);

@@ -12,11 +12,18 @@ interface IntroductionCardProps {
 	message: string;
 }
 
-export function IntroductionCard({ color, emoji, title, message }: IntroductionCardProps): ReactElement {
+export function IntroductionCard({
+	color,
+	emoji,
+	title,
+	message,
+}: IntroductionCardProps): ReactElement {
 	return (
 		<GradientCard color={color} style={styles.card}>
 			<Emoji emoji={emoji} size={40} />
-			<AppText role="heading" variant="title" color="onPrimary">{title}</AppText>
+			<AppText role="heading" variant="title" color="onPrimary">
+				{title}
+			</AppText>
 			<AppText color="onPrimary">{message}</AppText>
 		</GradientCard>
 	);

@@ -32,9 +32,15 @@ const REASON_OPTIONS: ReasonOption[] = [
 	{ reason: 'other', icon: 'dots-horizontal-circle-outline' },
 ];
 
-export function ReportReasonList({ targetType, value, onChange }: ReportReasonListProps): ReactElement {
+export function ReportReasonList({
+	targetType,
+	value,
+	onChange,
+}: ReportReasonListProps): ReactElement {
 	const { t } = useTranslation('safety', { keyPrefix: 'report' });
-	const options = REASON_OPTIONS.filter(({ targetTypes }) => targetTypes?.includes(targetType) ?? true);
+	const options = REASON_OPTIONS.filter(
+		({ targetTypes }) => targetTypes?.includes(targetType) ?? true,
+	);
 
 	return (
 		<>
@@ -44,7 +50,13 @@ export function ReportReasonList({ targetType, value, onChange }: ReportReasonLi
 					{options.map(({ reason, icon }) => (
 						<ChoiceRow
 							key={reason}
-							leading={<Icon name={icon} size={22} color={reason === value ? 'accentText' : 'supportingText'} />}
+							leading={
+								<Icon
+									name={icon}
+									size={22}
+									color={reason === value ? 'accentText' : 'supportingText'}
+								/>
+							}
 							title={t(`reasons.${reason}`)}
 							isSelected={reason === value}
 							onPress={() => onChange(reason)}

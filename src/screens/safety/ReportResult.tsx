@@ -19,7 +19,12 @@ interface ReportResultProps {
 }
 
 /** What a report did, and what else the student can do. */
-export function ReportResult({ target, outcome, isEmergency, onClose }: ReportResultProps): ReactElement {
+export function ReportResult({
+	target,
+	outcome,
+	isEmergency,
+	onClose,
+}: ReportResultProps): ReactElement {
 	const { targetType, targetId, author, canMuteSender } = target;
 	const { t } = useTranslation('safety', { keyPrefix: 'report' });
 	const navigation = useAppNavigation();
@@ -46,7 +51,11 @@ export function ReportResult({ target, outcome, isEmergency, onClose }: ReportRe
 			<Notice
 				tone={isReceived ? 'success' : 'neutral'}
 				title={t(`results.${resultKey}.title`)}
-				message={isReceived && !school?.hasModerator ? t('noModerator', { supportEmail }) : t(`results.${resultKey}.message`)}
+				message={
+					isReceived && !school?.hasModerator
+						? t('noModerator', { supportEmail })
+						: t(`results.${resultKey}.message`)
+				}
 			/>
 			<FieldGroup>
 				{author && (
@@ -67,7 +76,12 @@ export function ReportResult({ target, outcome, isEmergency, onClose }: ReportRe
 						onPress={() => closeOnSuccess(muteSender(targetId))}
 					/>
 				)}
-				<NavigationRow icon="lifebuoy" title={t('help')} subtitle={t('helpDescription')} onPress={openHelp} />
+				<NavigationRow
+					icon="lifebuoy"
+					title={t('help')}
+					subtitle={t('helpDescription')}
+					onPress={openHelp}
+				/>
 			</FieldGroup>
 		</>
 	);

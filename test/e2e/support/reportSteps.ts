@@ -9,7 +9,9 @@ export async function openReportSheet(phone: Phone, menuLabel: string) {
 }
 
 export function selectReportReason(phone: Phone, reason: ReportReason) {
-	return phone.page.getByRole('radio', { name: phone.t(`safety:report.reasons.${reason}`) }).click();
+	return phone.page
+		.getByRole('radio', { name: phone.t(`safety:report.reasons.${reason}`) })
+		.click();
 }
 
 export async function sendReport(phone: Phone, reason: ReportReason) {
