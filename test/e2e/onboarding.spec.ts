@@ -73,6 +73,7 @@ test('a new student goes from an email address to Home', async ({
 	await phone.page.getByRole('radio', { name: 'Girl' }).click();
 	await phone.page.getByRole('switch').click();
 	await phone.tapButton('Enter Hallnote');
+	await phone.tapButton('Not now');
 
 	await expect(getVoteTab(phone)).toBeVisible();
 	const { rows } = await database.query('select * from users where email = $1', [email]);

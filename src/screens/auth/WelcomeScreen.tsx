@@ -9,6 +9,7 @@ import { GradientFill } from '../../components/GradientFill';
 import { HallnoteMark } from '../../components/HallnoteMark';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { PasskeySignInButton } from './PasskeySignInButton';
 import { WelcomeNotes } from './WelcomeNotes';
 
 /** Below this height in dp, the full layout would push the buttons off the screen. */
@@ -44,6 +45,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 						label={t('welcome.continueWithEmail')}
 						onPress={() => navigation.navigate('EmailSignIn')}
 					/>
+					<PasskeySignInButton />
 				</View>
 			</ScrollView>
 		</View>

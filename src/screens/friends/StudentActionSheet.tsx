@@ -17,7 +17,7 @@ export function StudentActionSheet({
 	student,
 	...sheetProps
 }: StudentActionSheetProps): ReactElement {
-	const { t } = useTranslation(['friends', 'common']);
+	const { t } = useTranslation(['friends', 'interests', 'common']);
 	const navigation = useAppNavigation();
 	const runAction = useFriendAction(student);
 	const blockStudent = useBlockStudent();
@@ -46,6 +46,13 @@ export function StudentActionSheet({
 		friend: [messageAction, buildFriendAction('remove')],
 		self: [],
 	};
+	const interestAction: SheetAction = {
+		label: t('interests:send.title'),
+		description: t('interests:send.description'),
+		icon: 'heart-outline',
+		disabled: isSuspended,
+		onPress: () => navigation.navigate('SendInterest', { targetId: id, nickname }),
+	};
 	const safetyActions: SheetAction[] = [
 		{
 			label: t('common:report'),
@@ -70,7 +77,7 @@ export function StudentActionSheet({
 		<ActionSheet
 			{...sheetProps}
 			title={nickname}
-			actions={[...relationshipActions[student.relationship], ...safetyActions]}
+			actions={[...relationshipActions[student.relationship], interestAction, ...safetyActions]}
 		/>
 	);
 }
