@@ -57,7 +57,9 @@ test('a selected friend stays selected during a search for another', async () =>
 	await user.press(await screen.findByRole('checkbox', { name: 'Jun' }));
 
 	await user.paste(screen.getByLabelText('Search your friends'), 'Min');
-	await waitFor(() => expect(screen.queryByRole('checkbox', { name: 'Jun' })).toBeNull());
+	await waitFor(() =>
+		expect(screen.queryByRole('checkbox', { name: 'Jun' })).not.toBeOnTheScreen(),
+	);
 	await user.press(screen.getByRole('checkbox', { name: 'Minseo' }));
 	await pressButton('Choose 2 friends');
 	await pressButton('Send to friends');
@@ -99,6 +101,14 @@ test.each([
 	await pressButton('Send to friends');
 
 	expect(await screen.findByText('Write 5 to 100 characters.')).toBeOnTheScreen();
+});
+
+test('pasted line breaks are sent as one space', async () => {
+	const { api, pressButton } = await renderForm('Which club\n\nsuits me?');
+
+	await pressButton('Send to friends');
+
+	expect(await findSentBodies(api)).toMatchObject([{ text: QUESTION }]);
 });
 
 test('a refusal keeps the draft', async () => {

@@ -33,7 +33,10 @@ const EMPTY_DRAFT: AskDraft = { text: '', color: 'rose', audience: 'all', friend
 function useAskSchema(): ObjectSchema<AskDraft> {
 	const { t } = useTranslation('ask', { keyPrefix: 'create' });
 	return object({
-		text: createTextSchema(TEXT_LIMITS.ask, t('lengthError', TEXT_LIMITS.ask)),
+		// Pasted line breaks would push the question out of the share image.
+		text: createTextSchema(TEXT_LIMITS.ask, t('lengthError', TEXT_LIMITS.ask)).transform(
+			(text: string) => text.replace(/\s+/g, ' '),
+		),
 		color: mixed<CardColor>().required(),
 		audience: mixed<AskAudience>().required(),
 		friends: array(mixed<Schoolmate>().required())
