@@ -20,9 +20,9 @@ interface AnswerOptions {
 	isRead?: boolean;
 }
 
-/** An Ask or an answer. */
-interface StoredItem {
+interface AskRow {
 	id: string;
+	owner_id: string;
 	text: string;
 }
 
@@ -35,8 +35,8 @@ export async function createAsk(
 		age = { minutes: 12 },
 		audience,
 	}: AskOptions = {},
-): Promise<StoredItem> {
-	const ask = await insertRow<StoredItem>(database, 'asks', {
+): Promise<AskRow> {
+	const ask = await insertRow<AskRow>(database, 'asks', {
 		owner_id: owner.id,
 		school_id: owner.schoolId,
 		client_id: randomUUID(),
@@ -58,16 +58,17 @@ export async function createAsk(
 /** Creates a delivered answer whose hint is available. */
 export function createAnswer(
 	database: Queryable,
-	ask: StoredItem,
+	ask: AskRow,
 	author: Student,
 	{
 		text = 'Quiet at first, then the funniest person in our row.',
 		age = { minutes: 5 },
 		isRead = false,
 	}: AnswerOptions = {},
-): Promise<StoredItem> {
+): Promise<{ id: string; text: string }> {
 	return insertRow(database, 'answers', {
 		ask_id: ask.id,
+		ask_owner_id: ask.owner_id,
 		author_id: author.id,
 		client_id: randomUUID(),
 		text,

@@ -56,6 +56,8 @@ return regexp_replace(
 create table answers (
     id uuid primary key default gen_random_uuid(),
     ask_id uuid not null references asks on delete cascade,
+    -- A copy of `asks.owner_id`, which saves a lookup for each counted answer.
+    ask_owner_id uuid not null,
     author_id uuid references users on delete set null,
     client_id uuid not null,
     text text not null,
@@ -131,12 +133,11 @@ returns table (
     id uuid, ask_id uuid, text text, has_hint boolean, hint_grade smallint, is_read boolean,
     visible_at timestamptz
 ) language sql stable as $$
-    select answers.id, ask_id, answers.text, author_grade is not null,
+    select id, ask_id, text, author_grade is not null,
         case when hint_opened then author_grade end, is_read, visible_at
     from answers
-    join asks on asks.id = ask_id
-    where owner_id = viewer_id and visible_at <= viewed_at and not answers.hidden and not dropped
-        and answers.id not in (select target_id from reported_items where reporter_id = viewer_id)
+    where ask_owner_id = viewer_id and visible_at <= viewed_at and not hidden and not dropped
+        and id not in (select target_id from reported_items where reporter_id = viewer_id)
         and not exists (
             select from muted_words where user_id = viewer_id and strpos(text_key, word_key) > 0
         )

@@ -95,8 +95,9 @@ async fn insert_answer(
     answer: &NewAnswer<'_>,
 ) -> sqlx::Result<Option<Uuid>> {
     sqlx::query_scalar!(
-        "insert into answers (ask_id, author_id, client_id, text, visible_at, author_grade, dropped)
-         select asks.id, author.id, $3, $4, $5, snapshot_grade_hint(author.school_id, grade),
+        "insert into answers
+             (ask_id, ask_owner_id, author_id, client_id, text, visible_at, author_grade, dropped)
+         select asks.id, owner_id, $2, $3, $4, $5, snapshot_grade_hint(author.school_id, grade),
              audience = 'all' and exists (
                  select from sender_mutes where sender_id = $2 and owner_id = asks.owner_id
              )

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::helpers::*;
 use crate::{
     board::helpers::{get_id, list_field},
-    support::{MIGRATOR, ResponseExt, TestApp, TestUser},
+    support::{MIGRATOR, TestApp, TestUser},
 };
 
 /// Starts an app in which the first student has muted the second through one answer.
