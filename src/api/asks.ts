@@ -82,6 +82,8 @@ export function useDeleteAsk(): UseMutationResult<unknown, Error, string> {
 			queryClient.removeQueries({ queryKey: askKeys.answerList(askId) });
 		},
 		// The Ask may be deleted although the response was lost.
-		onError: () => void queryClient.invalidateQueries({ queryKey: askKeys.all }),
+		onError() {
+			void queryClient.invalidateQueries({ queryKey: askKeys.all });
+		},
 	});
 }
