@@ -18,6 +18,7 @@ export const inbox = {
 	},
 	vote: {
 		title: 'Who picked you?',
+		shortTitle: 'Guess who',
 		pickedBy: { f: 'A girl picked you', m: 'A boy picked you', x: 'Someone picked you' },
 		offline: 'Opening a hint needs a connection.',
 		authenticity: 'Every vote comes from a real friend at your school.',

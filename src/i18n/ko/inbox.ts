@@ -16,6 +16,7 @@ export const inbox = {
 	},
 	vote: {
 		title: '누가 뽑았을까요?',
+		shortTitle: '누굴까요?',
 		pickedBy: { f: '여학생이 뽑았어요', m: '남학생이 뽑았어요', x: '누군가 뽑았어요' },
 		offline: '힌트를 열려면 인터넷 연결이 필요해요.',
 		authenticity: '모든 투표는 우리 학교의 진짜 친구가 보낸 거예요.',

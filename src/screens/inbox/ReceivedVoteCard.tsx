@@ -7,6 +7,7 @@ import { Emoji } from '../../components/Emoji';
 import { GradientCard } from '../../components/GradientCard';
 import { IconLabel } from '../../components/IconLabel';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useQuestionText } from '../../hooks/useQuestionText';
 import { radii, spacing, useAppTheme } from '../../theme';
 import { genderIcons } from './genderIcons';
@@ -15,12 +16,18 @@ export function ReceivedVoteCard({ vote }: { vote: ReceivedVote }): ReactElement
 	const { t } = useTranslation('inbox');
 	const { colors } = useAppTheme();
 	const { formatRelativeTime } = useFormatters();
+	const isSmallScreen = useIsSmallScreen();
 	const getQuestionText = useQuestionText();
 
 	return (
 		<GradientCard color={vote.question.color} style={styles.card}>
-			<Emoji emoji={vote.question.emoji} size={68} />
-			<AppText role="heading" variant="headline" color="onPrimary" align="center">
+			<Emoji emoji={vote.question.emoji} size={isSmallScreen ? 44 : 68} />
+			<AppText
+				role="heading"
+				variant={isSmallScreen ? 'title' : 'headline'}
+				color="onPrimary"
+				align="center"
+			>
 				{getQuestionText(vote.question)}
 			</AppText>
 			<View style={[styles.voter, { backgroundColor: colors.darkOverlay }]}>

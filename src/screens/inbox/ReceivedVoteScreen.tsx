@@ -13,6 +13,7 @@ import { QueryView } from '../../components/QueryView';
 import { SkeletonCards, SkeletonRows } from '../../components/Skeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useQuestionText } from '../../hooks/useQuestionText';
 import type { ScreenProps } from '../../navigation/types';
@@ -31,6 +32,7 @@ export function ReceivedVoteScreen({
 	navigation,
 }: ScreenProps<'ReceivedVote'>): ReactElement {
 	const { t } = useTranslation('inbox', { keyPrefix: 'vote' });
+	const isSmallScreen = useIsSmallScreen();
 	const getQuestionText = useQuestionText();
 	const openTab = useOpenTab();
 	const query = useReceivedVote(route.params.voteId);
@@ -55,7 +57,7 @@ export function ReceivedVoteScreen({
 
 	return (
 		<FormScreen
-			title={t('title')}
+			title={t(isSmallScreen ? 'shortTitle' : 'title')}
 			offlineMessage={t('offline')}
 			headerActions={<HeaderActions />}
 			footer={shareButton}

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Emoji } from '../../components/Emoji';
 import { GradientCard } from '../../components/GradientCard';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useQuestionText } from '../../hooks/useQuestionText';
 import { radii, spacing } from '../../theme';
 
@@ -13,6 +14,7 @@ const CARD_HEIGHT = 106;
 
 export function WeekSummaryCard({ summary }: { summary: InboxSummary }): ReactElement {
 	const { t } = useTranslation('inbox', { keyPrefix: 'summary' });
+	const isSmallScreen = useIsSmallScreen();
 	const getQuestionText = useQuestionText();
 
 	return (
@@ -21,7 +23,7 @@ export function WeekSummaryCard({ summary }: { summary: InboxSummary }): ReactEl
 				<AppText variant="smallStrong" color="onPrimary">
 					{t('period')}
 				</AppText>
-				<AppText variant="headline" color="onPrimary">
+				<AppText variant={isSmallScreen ? 'title' : 'headline'} color="onPrimary">
 					{t('voteCount', { count: summary.voteCount })}
 				</AppText>
 				<AppText variant="small" color="onPrimary">
