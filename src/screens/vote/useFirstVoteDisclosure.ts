@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DisclosureSheetProps } from './DisclosureSheet';
 
@@ -7,22 +7,37 @@ interface FirstVoteDisclosure {
 	confirmVote(sendVote: () => void): void;
 }
 
+interface PendingVote {
+	sendVote(): void;
+}
+
 /** Holds an account's first vote back until the student has seen the disclosure and confirmed. */
 export function useFirstVoteDisclosure(hasVotedBefore: boolean): FirstVoteDisclosure {
 	const { t } = useTranslation('vote');
-	const [pendingVote, setPendingVote] = useState<{ sendVote(): void; isConfirmed: boolean }>();
+	const [pendingVote, setPendingVote] = useState<PendingVote>();
+	// Not state: on Android, the sheet calls the `onClosed` of its last open render.
+	const confirmedVoteRef = useRef<PendingVote>(undefined);
+
+	function closeSheet(confirmedVote?: PendingVote): void {
+		confirmedVoteRef.current = confirmedVote;
+		setPendingVote(undefined);
+	}
+
+	function sendConfirmedVote(): void {
+		confirmedVoteRef.current?.sendVote();
+		confirmedVoteRef.current = undefined;
+	}
 
 	return {
-		confirmVote: (sendVote) =>
-			hasVotedBefore ? sendVote() : setPendingVote({ sendVote, isConfirmed: false }),
+		confirmVote: (sendVote) => (hasVotedBefore ? sendVote() : setPendingVote({ sendVote })),
 		sheetProps: {
-			isOpen: pendingVote?.isConfirmed === false,
+			isOpen: pendingVote !== undefined,
 			action: {
 				label: t('disclosure.sendVote'),
-				onPress: () => setPendingVote((vote) => vote && { ...vote, isConfirmed: true }),
+				onPress: () => pendingVote && closeSheet(pendingVote),
 			},
-			onClose: () => setPendingVote(undefined),
-			onClosed: () => pendingVote?.isConfirmed && pendingVote.sendVote(),
+			onClose: () => pendingVote && closeSheet(),
+			onClosed: sendConfirmedVote,
 		},
 	};
 }
