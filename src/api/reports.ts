@@ -21,6 +21,11 @@ type ReportRequest = Schemas['CreateReportRequest'];
 /** `unavailable`: the item was hidden or deleted first. `kept`: a moderator dismissed this report. */
 export type ReportOutcome = 'received' | 'takedown' | 'unavailable' | 'kept';
 
+/** Whether the reason says that someone may be in physical danger. */
+export function isEmergencyReason(reason: ReportReason | undefined): boolean {
+	return reason === 'threat' || reason === 'self_harm';
+}
+
 export function useCreateReport(): UseMutationResult<ReportOutcome, Error, ReportRequest> {
 	const api = useApi();
 	const queryClient = useQueryClient();

@@ -4,6 +4,7 @@ import { type ModerationAction, useLiftSuspension } from '../../api/moderation';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconLabel } from '../../components/IconLabel';
 import { IconTile } from '../../components/IconTile';
 import { Tag } from '../../components/Tag';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
@@ -12,11 +13,13 @@ import { actionAppearances } from './actionAppearances';
 import { CardHeader } from './CardHeader';
 import { CaseContent } from './CaseContent';
 import { sharedStyles } from './sharedStyles';
+import { useCaseHeading } from './useCaseHeading';
 
 export function ActionCard({ action }: { action: ModerationAction }): ReactElement {
 	const { kind, reportCase, reason, suspensionEndsAt, isSuspensionActive } = action;
 	const { t } = useTranslation(['moderation', 'common']);
 	const { formatDateTime } = useFormatters();
+	const formatCaseHeading = useCaseHeading();
 	const runConfirmedAction = useConfirmedAction();
 	const liftSuspension = useLiftSuspension();
 
@@ -58,7 +61,11 @@ export function ActionCard({ action }: { action: ModerationAction }): ReactEleme
 				/>
 			)}
 			{!!reason && <AppText variant="small">{t('common:suspended.message', { reason })}</AppText>}
-			{reportCase && <CaseContent reportCase={reportCase} />}
+			{reportCase && (
+				<CaseContent reportCase={reportCase}>
+					<IconLabel icon="flag-outline" label={formatCaseHeading(reportCase)} />
+				</CaseContent>
+			)}
 			{reportCase && isSuspensionActive && (
 				<Button
 					size="medium"

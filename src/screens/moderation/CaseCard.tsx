@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type ReportCase, useDecideCase } from '../../api/moderation';
-import type { ReportReason } from '../../api/reports';
+import { isEmergencyReason, type ReportReason } from '../../api/reports';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconLabel } from '../../components/IconLabel';
@@ -14,6 +14,7 @@ import { actionAppearances } from './actionAppearances';
 import { CardHeader } from './CardHeader';
 import { CaseContent } from './CaseContent';
 import { sharedStyles } from './sharedStyles';
+import { useCaseHeading } from './useCaseHeading';
 
 interface CaseCardProps {
 	reportCase: ReportCase;
@@ -43,6 +44,7 @@ const buttonProps = { size: 'medium', style: sharedStyles.button } as const;
 export function CaseCard({ reportCase, onSuspend }: CaseCardProps): ReactElement {
 	const { id, targetType, reasons, visibility, snapshots } = reportCase;
 	const { t } = useTranslation('moderation');
+	const formatCaseHeading = useCaseHeading();
 	const runConfirmedAction = useConfirmedAction();
 	const decideCase = useDecideCase();
 	const isUser = targetType === 'user';
@@ -63,13 +65,7 @@ export function CaseCard({ reportCase, onSuspend }: CaseCardProps): ReactElement
 
 	return (
 		<Card style={sharedStyles.card}>
-			<CardHeader
-				title={t('cases.heading', {
-					type: t(`targetTypes.${targetType}`),
-					count: reportCase.reportCount,
-				})}
-				time={reportCase.createdAt}
-			/>
+			<CardHeader title={formatCaseHeading(reportCase)} time={reportCase.createdAt} />
 			<View style={sharedStyles.wrappingRow}>
 				{reportCase.isUrgent && <Tag label={t('cases.urgent')} tone="error" icon="alert" />}
 				{reasons.map((reason) => (
@@ -81,7 +77,7 @@ export function CaseCard({ reportCase, onSuspend }: CaseCardProps): ReactElement
 					<IconLabel icon={visibilityIcons[visibility]} label={t(`visibility.${visibility}`)} />
 				)}
 			</CaseContent>
-			{reasons.some((reason) => reason === 'threat' || reason === 'self_harm') && (
+			{reasons.some(isEmergencyReason) && (
 				<Notice tone="warning" icon="phone-alert-outline" message={t('cases.emergency')} />
 			)}
 			<View style={sharedStyles.wrappingRow}>

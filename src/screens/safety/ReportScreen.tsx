@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ReportReason, useCreateReport } from '../../api/reports';
+import { isEmergencyReason, type ReportReason, useCreateReport } from '../../api/reports';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { SheetFrame } from '../../components/SheetFrame';
@@ -36,7 +36,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
 				<ReportResult
 					target={route.params}
 					outcome={outcome}
-					isEmergency={reason === 'threat' || reason === 'self_harm'}
+					isEmergency={isEmergencyReason(reason)}
 					onClose={closeResult}
 				/>
 			</SheetFrame>
