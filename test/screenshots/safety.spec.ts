@@ -33,6 +33,7 @@ test('answer at a school with no moderator', async ({ openApp, createStudent, da
 	const ask = await createAsk(database, owner);
 	await createAnswer(database, ask, owner.friends[0]);
 	const phone = await openApp(owner, { link: `/links/ask/${ask.id}` });
+	await phone.tapButton(phone.t('ask:ownLink.action'));
 	await openReportSheet(phone, phone.t('ask:answers.answerOptions'));
 	await sendReport(phone, 'threat');
 	await captureScreen(phone, 'result emergency');
