@@ -39,7 +39,9 @@ export function useRegisterPasskey(
 			return result.status;
 		},
 		// After a timeout, the server may have stored the passkey.
-		onSettled: () => void queryClient.invalidateQueries({ queryKey: PASSKEYS_KEY }),
+		onSettled() {
+			void queryClient.invalidateQueries({ queryKey: PASSKEYS_KEY });
+		},
 	});
 }
 

@@ -6,7 +6,7 @@ export const interests = {
 	emptyTitle: 'Nothing here yet',
 	emptyMessage: 'When someone at your school shows interest in you, it appears here.',
 	card: {
-		title: 'Someone is interested in you',
+		title: 'Someone is interested in\u00A0you',
 		grade: 'Grade {{grade}}',
 		gradeHidden: 'Grade hidden',
 	},

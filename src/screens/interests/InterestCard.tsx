@@ -20,7 +20,7 @@ export function InterestCard({ gradeHint, visibleAt }: InterestCardProps): React
 
 	return (
 		<GradientCard color="rose" style={styles.card}>
-			<Emoji emoji="💘" size={36} />
+			<Emoji emoji="💌" size={36} />
 			<View accessible style={styles.texts}>
 				<AppText variant="bodyStrong" color="onPrimary">
 					{t('card.title')}

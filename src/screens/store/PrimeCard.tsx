@@ -7,6 +7,7 @@ import { GradientCard } from '../../components/GradientCard';
 import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { radii, spacing } from '../../theme';
 import type { PrimeSubscription } from './usePrimeSubscription';
 
@@ -19,7 +20,7 @@ const PERKS = [
 
 interface PrimeCardProps {
 	subscription: PrimeSubscription;
-	/** Drawn under the perks. */
+	/** Drawn under the perks, or above them on a small screen, where it would be out of view. */
 	children: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function PrimeCard({
 	const { t } = useTranslation('store');
 	const { formatDate } = useFormatters();
 	const { primeUntil } = useCurrentUser();
+	const isSmallScreen = useIsSmallScreen();
 	const terms =
 		state === 'active' && primeUntil
 			? t(price ? 'prime.renewsOn' : 'prime.activeUntil', { date: formatDate(primeUntil), price })
@@ -55,6 +57,7 @@ export function PrimeCard({
 					{terms}
 				</AppText>
 			</View>
+			{isSmallScreen && children}
 			{PERKS.map(({ name, icon }) => (
 				<View key={name} accessible style={styles.perk}>
 					<View style={styles.perkIcon}>
@@ -70,7 +73,7 @@ export function PrimeCard({
 					</View>
 				</View>
 			))}
-			{children}
+			{!isSmallScreen && children}
 		</GradientCard>
 	);
 }
