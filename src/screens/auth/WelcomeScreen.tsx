@@ -14,11 +14,14 @@ import { WelcomeNotes } from './WelcomeNotes';
 
 /** Below this height in dp, the full layout would push the buttons off the screen. */
 const FULL_LAYOUT_MIN_HEIGHT = 780;
+const TWO_NOTES_MIN_HEIGHT = 620;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
 	const { t } = useTranslation(['auth', 'common']);
 	const insets = useSafeAreaInsets();
-	const isCompact = useSafeAreaFrame().height < FULL_LAYOUT_MIN_HEIGHT;
+	const { height } = useSafeAreaFrame();
+	const isCompact = height < FULL_LAYOUT_MIN_HEIGHT;
+	const compactNoteCount = height < TWO_NOTES_MIN_HEIGHT ? 1 : 2;
 
 	return (
 		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -31,7 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 						{t('common:appName')}
 					</AppText>
 				</View>
-				<WelcomeNotes noteCount={isCompact ? 2 : 3} />
+				<WelcomeNotes noteCount={isCompact ? compactNoteCount : 3} />
 				<View style={styles.pitch}>
 					<AppText role="heading" variant={isCompact ? 'headline' : 'display'} color="onPrimary">
 						{t('welcome.title')}
