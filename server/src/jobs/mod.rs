@@ -7,8 +7,11 @@ use apalis_cron::{CronScheduler, Tick};
 use cron::Schedule;
 use futures_util::future::{BoxFuture, try_join_all};
 
-use crate::{auth, billing, passkeys, rate_limit, reports, state::AppState, uploads};
+use crate::{
+    auth, billing, notifications, passkeys, rate_limit, reports, state::AppState, uploads,
+};
 
+const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
 
@@ -54,6 +57,16 @@ static JOBS: &[Job] = &[
         name: "apply_due_renewals",
         schedule: EVERY_MINUTE,
         run: |state| Box::pin(billing::renewals::apply_due_renewals(state)),
+    },
+    Job {
+        name: "publish_due_notifications",
+        schedule: EVERY_SECOND,
+        run: |state| Box::pin(notifications::jobs::publish_due_notifications(state)),
+    },
+    Job {
+        name: "delete_expired_notifications",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(notifications::jobs::delete_expired_notifications(state)),
     },
 ];
 

@@ -3,8 +3,9 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::chat::schemas::{
-    Message, MessageAck, MessageVisibility, SendMessageRequest, ThreadUnread,
+use crate::{
+    chat::schemas::{Message, MessageAck, MessageVisibility, SendMessageRequest, ThreadUnread},
+    notifications::schemas::NotificationArrival,
 };
 
 #[derive(Serialize, ToSchema)]
@@ -27,6 +28,8 @@ pub enum ServerEvent {
     MessageHidden(MessageVisibility),
     #[serde(rename = "thread:unread")]
     ThreadUnread(ThreadUnread),
+    #[serde(rename = "notification:new")]
+    NotificationNew(NotificationArrival),
 }
 
 impl ServerEvent {

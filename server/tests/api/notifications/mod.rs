@@ -1,1 +1,6 @@
-
+mod anonymity;
+pub mod helpers;
+mod jobs;
+mod list;
+mod reading;
+mod visibility;
