@@ -6,6 +6,7 @@ pub mod queries;
 mod rules;
 mod rules_acceptance;
 pub mod schemas;
+mod school_change;
 
 use axum::extract::DefaultBodyLimit;
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -17,4 +18,5 @@ pub fn router() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::create_verification))
         .layer(DefaultBodyLimit::max(MAX_PHOTO_FORM_BYTES))
         .routes(routes!(rules_acceptance::accept_community_rules))
+        .routes(routes!(school_change::start_school_change))
 }

@@ -1,1 +1,6 @@
-
+pub mod activity;
+mod anonymity;
+mod erasure;
+pub mod helpers;
+mod requests;
+mod scheduling;

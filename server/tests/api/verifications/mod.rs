@@ -2,6 +2,7 @@ mod eligibility;
 mod location;
 mod photo;
 mod reverification;
+pub mod school_change;
 
 use axum_test::{TestResponse, multipart::MultipartForm};
 use serde_json::{Value, json};
