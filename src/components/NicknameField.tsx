@@ -25,14 +25,14 @@ export function useNicknameSchema(): StringSchema<string> {
 }
 
 /** A check that gets no answer reports nothing, because saving checks the nickname again. */
-function useNicknameStatus(nickname: string): NicknameStatus {
+function useNicknameStatus(nickname: string, savedNickname?: string): NicknameStatus {
 	const { t } = useTranslation('errors');
 	const getErrorMessage = useErrorMessage();
 	const hasValidLength = useNicknameSchema().isValidSync(nickname);
 	const hasStoppedTyping = useDebouncedValue(nickname) === nickname;
 	const { data, error, isLoading } = useNicknameAvailability(
 		nickname,
-		hasValidLength && hasStoppedTyping,
+		hasValidLength && hasStoppedTyping && nickname !== savedNickname,
 	);
 
 	if (error instanceof ApiError && error.field === 'nickname') {
@@ -47,13 +47,20 @@ function useNicknameStatus(nickname: string): NicknameStatus {
 type NicknameFieldProps = Pick<
 	TextFieldProps,
 	'ref' | 'value' | 'onChangeText' | 'error' | 'editable'
->;
+> & {
+	/** The account's current nickname, which needs no check. */
+	savedNickname?: string;
+};
 
 /** A nickname input that checks availability while the student types. */
-export function NicknameField({ error, ...inputProps }: NicknameFieldProps): ReactElement {
+export function NicknameField({
+	error,
+	savedNickname,
+	...inputProps
+}: NicknameFieldProps): ReactElement {
 	const { t } = useTranslation('onboarding');
 	const { colors } = useAppTheme();
-	const status = useNicknameStatus(inputProps.value.trim());
+	const status = useNicknameStatus(inputProps.value.trim(), savedNickname);
 	const availableMessage = status.isAvailable && !error ? t('nickname.available') : undefined;
 	useAnnouncement(availableMessage);
 

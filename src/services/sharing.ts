@@ -14,4 +14,5 @@ export interface SharingService {
 	captureView(viewRef: RefObject<View | null>): Promise<string>;
 	shareImage(content: { uri: string; message?: string }): Promise<ShareResult>;
 	shareText(message: string): Promise<ShareResult>;
+	shareJsonFile(fileName: string, json: string): Promise<ShareResult>;
 }

@@ -87,6 +87,7 @@ export async function createTestServices(api: FakeApi) {
 			captureView: mockResolved('file:///cache/card.png'),
 			shareImage: mockResolved('shared'),
 			shareText: mockResolved('shared'),
+			shareJsonFile: mockResolved('shared'),
 		},
 		splashScreen: { hideSplashScreen: mockResolved() },
 		uuid: { createUuid: () => randomUUID() },

@@ -21,6 +21,13 @@ export const sharing: SharingService = {
 		recordSharedItem({ destination: 'shareSheet', message });
 		return 'shared';
 	},
+	shareJsonFile: async (fileName, json) => {
+		const link = document.createElement('a');
+		link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+		link.download = fileName;
+		link.click();
+		return 'shared';
+	},
 };
 
 export const clipboard: ClipboardService = {

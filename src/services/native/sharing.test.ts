@@ -39,6 +39,18 @@ test('shares an image together with its message', async () => {
 	expect(Share.open.mock.lastCall[0]).toMatchObject({ url: 'file:///card.png', message: 'Ask me' });
 });
 
+test('shares a JSON file as UTF-8', async () => {
+	Share.open.mockResolvedValue({ success: true });
+	const json = '{"text": "100% 좋아요 🎉"}';
+
+	await sharing.shareJsonFile('data.json', json);
+
+	expect(Share.open.mock.lastCall[0]).toMatchObject({
+		urls: [`data:application/json;base64,${Buffer.from(json).toString('base64')}`],
+		filenames: ['data.json'],
+	});
+});
+
 test('reports a dismissed sheet as cancelled instead of rejecting', async () => {
 	Share.open.mockResolvedValue({ success: false, dismissedAction: true });
 

@@ -9,6 +9,18 @@ async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
 	return success ? 'shared' : 'cancelled';
 }
 
+// Hermes provides it, but React Native's types do not declare it.
+declare function btoa(bytes: string): string;
+
+/** `btoa` takes one byte per character, so the text is first converted to UTF-8. */
+function encodeBase64(text: string): string {
+	return btoa(
+		encodeURIComponent(text).replace(/%(..)/g, (_, hexByte: string) =>
+			String.fromCharCode(parseInt(hexByte, 16)),
+		),
+	);
+}
+
 export const sharing: SharingService = {
 	async captureView(viewRef) {
 		// On iOS, view-shot takes the size in points and returns a path instead of a URI.
@@ -23,4 +35,13 @@ export const sharing: SharingService = {
 	},
 	shareImage: ({ uri, message }) => openShareSheet({ url: uri, type: 'image/png', message }),
 	shareText: (message) => openShareSheet({ message }),
+	shareJsonFile: (fileName, json) =>
+		openShareSheet({
+			// With `url` and `filename`, Android would append a second extension.
+			urls: [`data:application/json;base64,${encodeBase64(json)}`],
+			filenames: [fileName],
+			type: 'application/json',
+			// Before Android 11, other apps can read the external cache.
+			useInternalStorage: true,
+		}),
 };

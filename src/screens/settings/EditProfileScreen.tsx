@@ -1,0 +1,80 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { useCurrentUser } from '../../api/account';
+import { useUpdateProfile } from '../../api/profile';
+import { AvatarField } from '../../components/AvatarField';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { FormScreen } from '../../components/FormScreen';
+import { NicknameField, useNicknameSchema } from '../../components/NicknameField';
+import { Notice } from '../../components/Notice';
+import { useAvatarDraft } from '../../hooks/useAvatarDraft';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/types';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+	const { t } = useTranslation(['settings', 'common']);
+	const user = useCurrentUser();
+	const savedNickname = user.nickname ?? '';
+	const isSuspended = user.status === 'suspended';
+	const { showToast } = useToast();
+	const updateProfile = useUpdateProfile();
+	const avatarDraft = useAvatarDraft(user.avatarUrl);
+	const form = useForm({
+		defaultValues: { nickname: savedNickname },
+		resolver: yupResolver(object({ nickname: useNicknameSchema() })),
+	});
+	const { field, fieldState } = useController({ control: form.control, name: 'nickname' });
+
+	const isRenamed = field.value.trim() !== savedNickname;
+	const hasChanges = isRenamed || avatarDraft.previewUri !== user.avatarUrl;
+	const allowLeaving = useDiscardGuard(hasChanges);
+
+	const submitForm = useSubmitForm(form, async ({ nickname }) => {
+		await updateProfile.mutateAsync({
+			nickname: isRenamed ? nickname : undefined,
+			avatar: avatarDraft.requestValue,
+		});
+		allowLeaving();
+		showToast(t('editProfile.saved'));
+		navigation.goBack();
+	});
+
+	return (
+		<FormScreen
+			title={t('editProfile.title')}
+			backButton="close"
+			offlineMessage={t('offline')}
+			footer={
+				<>
+					<FieldError message={form.formState.errors.root?.message} />
+					<Button
+						label={t('common:save')}
+						disabled={!hasChanges || !avatarDraft.photos.isReady}
+						onPress={submitForm}
+					/>
+				</>
+			}
+		>
+			<AvatarField draft={avatarDraft} nickname={field.value} />
+			<NicknameField
+				ref={field.ref}
+				value={field.value}
+				savedNickname={savedNickname}
+				editable={!isSuspended}
+				onChangeText={field.onChange}
+				error={fieldState.error?.message}
+			/>
+			{isSuspended ? (
+				<Notice tone="neutral" icon="lock-outline" message={t('editProfile.suspended')} />
+			) : (
+				<Notice icon="incognito" message={t('editProfile.votesNotice')} />
+			)}
+		</FormScreen>
+	);
+}
