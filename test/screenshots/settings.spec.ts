@@ -94,3 +94,13 @@ test('unverified', async ({ openApp }) => {
 test('moderator', async ({ openApp, seed }) => {
 	await captureScreen(await openSettings(await openApp(seed.moderator)));
 });
+
+test('passkeys', async ({ openApp, seed }) => {
+	const phone = await openSettings(await openApp(seed.students.yuna));
+	await phone.addVirtualAuthenticator();
+	await phone.tapButton(phone.t('passkeys:title'));
+	await captureScreen(phone, 'passkeys empty');
+	await phone.tapButton(phone.t('passkeys:add'));
+	await phone.getByText(phone.t('passkeys:added')).waitFor();
+	await captureScreen(phone);
+});

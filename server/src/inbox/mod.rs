@@ -8,6 +8,7 @@ mod schemas;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
+pub use self::{queries::StoredVote, schemas::ReceivedVote};
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

@@ -8,7 +8,7 @@ use cron::Schedule;
 use futures_util::future::{BoxFuture, try_join_all};
 
 use crate::{
-    auth, billing, notifications, passkeys, rate_limit, reports, state::AppState, uploads,
+    auth, billing, deletion, notifications, passkeys, rate_limit, reports, state::AppState, uploads,
 };
 
 const EVERY_SECOND: &str = "* * * * * *";
@@ -67,6 +67,11 @@ static JOBS: &[Job] = &[
         name: "delete_expired_notifications",
         schedule: EVERY_MINUTE,
         run: |state| Box::pin(notifications::jobs::delete_expired_notifications(state)),
+    },
+    Job {
+        name: "erase_due_accounts",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(deletion::erasure::erase_due_accounts(state)),
     },
 ];
 

@@ -10,7 +10,7 @@ async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
 }
 
 // Hermes provides it, but React Native's types do not declare it.
-declare function btoa(bytes: string): string;
+declare const btoa: (bytes: string) => string;
 
 /** `btoa` takes one byte per character, so the text is first converted to UTF-8. */
 function encodeBase64(text: string): string {

@@ -18,7 +18,7 @@ use crate::{
 struct DeliveredItems {
     app: TestApp,
     vote: DeliveredVote,
-    list_paths: [String; 7],
+    list_paths: [String; 8],
 }
 
 impl DeliveredItems {
@@ -45,6 +45,7 @@ impl DeliveredItems {
             "/inbox".into(),
             "/interests".into(),
             "/me/asks".into(),
+            "/notifications".into(),
             "/posts".into(),
             get_answers_path(&ask),
             get_comments_path(&anonymous_post),
