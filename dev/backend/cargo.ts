@@ -12,10 +12,11 @@ export function runCargo(args: string[], options: SpawnOptions = {}): Promise<st
 }
 
 /** Builds the server with cargo's progress on stderr, and returns the path of the executable. */
-export async function buildServer(): Promise<string> {
+export async function buildServer(profile: 'dev' | 'release' = 'dev'): Promise<string> {
 	// With --examples, cargo resolves features as `cargo test` does, so both share one compilation.
+	const profileOption = profile === 'dev' ? '--examples' : '--release';
 	const output = await runCargo(
-		['build', '--locked', '--bins', '--examples', '--message-format=json-render-diagnostics'],
+		['build', '--locked', '--bins', profileOption, '--message-format=json-render-diagnostics'],
 		{ stdio: ['ignore', 'pipe', 'inherit'] },
 	);
 	const artifact = output

@@ -1,4 +1,4 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
@@ -8,6 +8,7 @@ const READINESS_TIMEOUT_MS = 180_000;
 const READINESS_POLL_INTERVAL_MS = 200;
 
 export interface BackgroundProcess {
+	pid: number;
 	/** Resolves when the process has exited, for any reason. */
 	exited: Promise<unknown>;
 	stop(): Promise<void>;
@@ -44,25 +45,29 @@ export async function startProcess(
 	await once(child, 'spawn');
 	process.once('exit', () => child.kill());
 	const exited = once(child, 'exit');
-
-	const deadline = Date.now() + READINESS_TIMEOUT_MS;
-	while (!(await isReady(readinessUrl))) {
-		if (child.exitCode !== null || child.signalCode !== null) {
-			throw new Error(`${command} exited before ${readinessUrl} was ready.`);
-		}
-		if (Date.now() > deadline) {
-			throw new Error(`${readinessUrl} was not ready within ${READINESS_TIMEOUT_MS} ms.`);
-		}
-		await setTimeout(READINESS_POLL_INTERVAL_MS);
-	}
+	await waitUntilReady(child, readinessUrl);
 
 	return {
+		pid: Number(child.pid),
 		exited,
 		async stop(): Promise<void> {
 			child.kill();
 			await exited;
 		},
 	};
+}
+
+export async function waitUntilReady(child: ChildProcess, readinessUrl: string): Promise<void> {
+	const deadline = Date.now() + READINESS_TIMEOUT_MS;
+	while (!(await isReady(readinessUrl))) {
+		if (child.exitCode !== null || child.signalCode !== null) {
+			throw new Error(`${child.spawnfile} exited before ${readinessUrl} was ready.`);
+		}
+		if (Date.now() > deadline) {
+			throw new Error(`${readinessUrl} was not ready within ${READINESS_TIMEOUT_MS} ms.`);
+		}
+		await setTimeout(READINESS_POLL_INTERVAL_MS);
+	}
 }
 
 /** Runs the `main` function of a script, and reports a failure as one line without a stack trace. */
