@@ -10,6 +10,7 @@ import {
 import { useApi } from './ApiContext';
 import { chatKeys, type ThreadTarget } from './chatKeys';
 import { type ApiClient, readData } from './client';
+import { hasErrorCode } from './errors';
 import type { Message } from './messageHistory';
 import {
 	getItems,
@@ -56,7 +57,13 @@ export function useThread(target: ThreadTarget): UseQueryResult<ThreadDetails> {
 	const queryClient = useQueryClient();
 	return useQuery({
 		queryKey: chatKeys.thread(target),
-		queryFn: async () => getThreadDetails(await fetchThread(api, target)),
+		queryFn: () =>
+			fetchThread(api, target).then(getThreadDetails, (error: unknown) => {
+				if (hasErrorCode(error, 'not_found')) {
+					removeCachedCopies(queryClient, target);
+				}
+				throw error;
+			}),
 		initialData: () => findCachedThread(queryClient, target),
 		staleTime: 0,
 	});
@@ -79,6 +86,15 @@ export function useMarkThreadRead(
 
 function matchesTarget(thread: ThreadDetails, target: ThreadTarget): boolean {
 	return 'threadId' in target ? thread.id === target.threadId : thread.peer.id === target.friendId;
+}
+
+/** A thread can be cached under its own ID and under its peer's. */
+function removeCachedCopies(queryClient: QueryClient, target: ThreadTarget): void {
+	queryClient.removeQueries({
+		queryKey: chatKeys.threads,
+		type: 'inactive',
+		predicate: ({ state }) => !!state.data && matchesTarget(state.data as ThreadDetails, target),
+	});
 }
 
 export function findListedThread(

@@ -1,5 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { accountKeys } from '../api/account';
+import { askKeys } from '../api/asks';
 import { chatKeys } from '../api/chatKeys';
 import type { ApiClient } from '../api/client';
 import { friendKeys } from '../api/friends';
@@ -11,7 +12,7 @@ import { voteKeys } from '../api/votes';
 const LIVE_QUERY_KEYS = [
 	accountKeys.me,
 	accountKeys.badges,
-	['asks'],
+	askKeys.all,
 	chatKeys.all,
 	friendKeys.all,
 	inboxKeys.all,

@@ -120,3 +120,12 @@ test('a new chat raises the friend’s badge until it is read', async ({
 
 	await expect(recipient.page.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();
 });
+
+test('a block from the thread’s menu closes the chat for both students', async ({ phones }) => {
+	await phones.yuna.tapButton('More options');
+	await phones.yuna.tapButton('Block Minseo');
+	await phones.yuna.tapButton('Block');
+
+	await expect(phones.yuna.getByText('No chats yet')).toBeVisible();
+	await expect(phones.minseo.getByText('This chat isn’t available')).toBeVisible();
+});

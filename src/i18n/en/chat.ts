@@ -5,7 +5,7 @@ export const chat = {
 		newChat: 'New chat',
 		unreadCount: '{{unreadCount}} unread',
 		emptyTitle: 'No chats yet',
-		emptyMessage: 'Say hi to a friend. Your chats will show up here.',
+		emptyMessage: 'Say hi to a friend from your school.',
 		emptyAction: 'Start a chat',
 	},
 	newChat: {

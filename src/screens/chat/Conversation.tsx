@@ -84,7 +84,7 @@ export function Conversation({ thread }: { thread: ThreadDetails }): ReactElemen
 		<Screen
 			title={nickname}
 			titleLeading={<Avatar nickname={nickname} avatarUrl={avatarUrl} size={36} />}
-			headerActions={<ThreadMenu thread={thread} onBlocked={allowLeaving} />}
+			headerActions={<ThreadMenu peer={thread.peer} onBlocked={allowLeaving} />}
 			hasHeaderBorder
 			isDisconnected={connectionStatus === 'disconnected'}
 			offlineMessage={isSuspended || thread.isReadOnly ? undefined : t('thread.offline')}

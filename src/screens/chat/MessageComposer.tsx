@@ -1,13 +1,11 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 import { TEXT_LIMITS } from '../../api/textLimits';
-import { AppTextInput } from '../../components/AppTextInput';
+import { ComposerBar } from '../../components/ComposerBar';
 import { FieldError } from '../../components/FieldError';
-import { IconButton } from '../../components/IconButton';
 import { formatNumber } from '../../i18n/formatters';
 import type { MessageContent } from '../../store/outboxThunks';
-import { spacing, useAppTheme } from '../../theme';
 import { createTextSchema, getTextLength } from '../../utils/graphemes';
 import { SendPhotoButton } from './SendPhotoButton';
 
@@ -29,7 +27,6 @@ export function MessageComposer({
 	onSend,
 }: MessageComposerProps): ReactElement {
 	const { t } = useTranslation('chat', { keyPrefix: 'composer' });
-	const { colors } = useAppTheme();
 	const maxLength = TEXT_LIMITS.message.max;
 	const length = getTextLength(draft);
 
@@ -48,40 +45,22 @@ export function MessageComposer({
 					})}
 				/>
 			)}
-			<View style={styles.row}>
-				<SendPhotoButton
-					recipientNickname={recipientNickname}
-					onSend={(photo) => onSend({ photo })}
-				/>
-				<AppTextInput
-					ref={inputRef}
-					multiline
-					aria-label={t('label')}
-					placeholder={t('label')}
-					value={draft}
-					onChangeText={onChangeDraft}
-					style={[styles.input, { backgroundColor: colors.inputSurface }]}
-				/>
-				<IconButton
-					icon="arrow-up"
-					variant="primary"
-					label={t('send')}
-					disabled={!messageSchema.isValidSync(draft)}
-					onPress={sendDraft}
-				/>
-			</View>
+			<ComposerBar
+				ref={inputRef}
+				leading={
+					<SendPhotoButton
+						recipientNickname={recipientNickname}
+						onSend={(photo) => onSend({ photo })}
+					/>
+				}
+				label={t('label')}
+				placeholder={t('label')}
+				value={draft}
+				onChangeText={onChangeDraft}
+				sendLabel={t('send')}
+				canSend={messageSchema.isValidSync(draft)}
+				onSend={sendDraft}
+			/>
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-	input: {
-		flex: 1,
-		minHeight: 44,
-		maxHeight: 116,
-		paddingVertical: 10,
-		paddingHorizontal: spacing.lg,
-		borderRadius: 22,
-	},
-});

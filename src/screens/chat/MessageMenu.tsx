@@ -1,8 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/ApiContext';
-import { syncHiddenMessages } from '../../api/hiddenMessages';
 import type { Thread } from '../../api/threads';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -23,20 +20,9 @@ export function MessageMenu({ item, peer, ...sheetProps }: MessageMenuProps): Re
 	const { t } = useTranslation('chat', { keyPrefix: 'message' });
 	const { showToast, showErrorToast } = useToast();
 	const { clipboard } = useServices();
-	const api = useApi();
-	const queryClient = useQueryClient();
 	const navigation = useAppNavigation();
 	const discardEntry = useDiscardEntry();
 	const isConnected = useConnectionStatus() === 'connected';
-
-	function reportMessage(targetId: string): void {
-		navigation.navigate('Report', { targetType: 'message', targetId, author: peer });
-		// A report hides the message for its reporter, and no event says so.
-		const unsubscribe = navigation.addListener('focus', () => {
-			unsubscribe();
-			void syncHiddenMessages(api, queryClient);
-		});
-	}
 
 	const actions: SheetAction[] = [];
 	const { text } = item;
@@ -50,7 +36,8 @@ export function MessageMenu({ item, peer, ...sheetProps }: MessageMenuProps): Re
 			label: t('report'),
 			icon: 'flag-outline',
 			isDestructive: true,
-			onPress: () => reportMessage(item.id),
+			onPress: () =>
+				navigation.navigate('Report', { targetType: 'message', targetId: item.id, author: peer }),
 		});
 	}
 	if (!isStored(item)) {

@@ -46,7 +46,7 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
 						action={{
 							label: t('addFriends'),
 							icon: 'account-plus-outline',
-							onPress: () => navigation.navigate('Friends'),
+							onPress: () => navigation.navigate('Friends', { section: 'discover' }),
 						}}
 					/>
 				}

@@ -1,22 +1,19 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { chatKeys } from '../../api/chatKeys';
-import type { ThreadDetails } from '../../api/threads';
+import type { Thread } from '../../api/threads';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockStudent } from '../../hooks/useBlockStudent';
 
 interface ThreadMenuProps {
-	thread: ThreadDetails;
+	peer: Thread['peer'];
 	/** Called before the screen closes. */
 	onBlocked(): void;
 }
 
-export function ThreadMenu({ thread: { id, peer }, onBlocked }: ThreadMenuProps): ReactElement {
+export function ThreadMenu({ peer, onBlocked }: ThreadMenuProps): ReactElement {
 	const { t } = useTranslation('chat');
 	const navigation = useAppNavigation();
-	const queryClient = useQueryClient();
 	const blockStudent = useBlockStudent();
 	const { nickname } = peer;
 
@@ -24,7 +21,6 @@ export function ThreadMenu({ thread: { id, peer }, onBlocked }: ThreadMenuProps)
 		if (await blockStudent(peer)) {
 			onBlocked();
 			navigation.goBack();
-			queryClient.removeQueries({ queryKey: chatKeys.history(id) });
 		}
 	}
 

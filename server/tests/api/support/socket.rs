@@ -80,9 +80,14 @@ impl TestSocket {
     }
 
     async fn receive_frame(&mut self) -> WsMessage {
-        timeout(RECEIVE_TIMEOUT, self.0.receive_message())
-            .await
-            .expect("no frame arrived")
+        loop {
+            let frame = timeout(RECEIVE_TIMEOUT, self.0.receive_message())
+                .await
+                .expect("no frame arrived");
+            if !frame.is_ping() {
+                return frame;
+            }
+        }
     }
 }
 
