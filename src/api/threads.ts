@@ -88,8 +88,11 @@ function matchesTarget(thread: ThreadDetails, target: ThreadTarget): boolean {
 	return 'threadId' in target ? thread.id === target.threadId : thread.peer.id === target.friendId;
 }
 
-/** A thread can be cached under its own ID and under its peer's. */
+/** Without this, `initialData` would bring an unavailable thread back from another query. */
 function removeCachedCopies(queryClient: QueryClient, target: ThreadTarget): void {
+	updateCachedItems<Thread>(queryClient, chatKeys.threadList, (threads) =>
+		threads.filter((thread) => !matchesTarget(thread, target)),
+	);
 	queryClient.removeQueries({
 		queryKey: chatKeys.threads,
 		type: 'inactive',

@@ -52,7 +52,7 @@ export function openTransport({
 		onMessage: handleFrame,
 		onClose: handleClose,
 	});
-	const replyTimers = [setTimeout(close, REPLY_TIMEOUT_MS)];
+	const replyTimers = [setTimeout(closeSocket, REPLY_TIMEOUT_MS)];
 	let heartbeatTimer: ReturnType<typeof setInterval> | undefined;
 
 	function handleFrame(frame: string): void {
@@ -81,16 +81,16 @@ export function openTransport({
 
 	function sendEvent(event: ClientEvent): void {
 		if (!isClosed) {
-			replyTimers.push(setTimeout(close, REPLY_TIMEOUT_MS));
+			replyTimers.push(setTimeout(closeSocket, REPLY_TIMEOUT_MS));
 			socket.send(JSON.stringify(event));
 		}
 	}
 
-	function close(): void {
+	function closeSocket(): void {
 		// On a dead network the socket's own close event can take minutes.
 		handleClose();
 		socket.close();
 	}
 
-	return { sendEvent, close, closed };
+	return { sendEvent, close: closeSocket, closed };
 }

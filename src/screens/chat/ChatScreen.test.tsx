@@ -4,6 +4,7 @@ import { createChatBackend } from '../../../test/chatBackend';
 import { buildBadges } from '../../../test/factories/account';
 import { buildSchoolmate } from '../../../test/factories/friends';
 import { buildPage } from '../../../test/factories/pagination';
+import { createErrorResponse } from '../../../test/fakeApi';
 import { renderApp } from '../../../test/renderApp';
 
 async function renderThreadList() {
@@ -60,6 +61,15 @@ test('a hidden message leaves the preview', async () => {
 	server.publishEvent({ event: 'message:hidden', data: message });
 
 	expect(await screen.findByText('This message is hidden')).toBeOnTheScreen();
+});
+
+test('a listed thread that no longer exists opens as unavailable', async () => {
+	const { api, user } = await renderThreadList();
+	api.setReply('GET /threads/{id}', createErrorResponse(404, 'not_found'));
+
+	await user.press(screen.getByText('library at 5?'));
+
+	expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
 });
 
 test('the empty state leads to a thread with a chosen friend', async () => {

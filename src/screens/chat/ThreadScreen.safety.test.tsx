@@ -25,6 +25,21 @@ test('a long press offers to copy the text', async () => {
 	expect(services.clipboard.copyText).toHaveBeenCalledWith(TEXT);
 });
 
+test('a message reported by a long press leaves the device', async () => {
+	const { api, message, readStoredCache, user } = await renderThread();
+	api.setReply('POST /reports', { isTakedown: false });
+
+	await user.longPress(screen.getByText(TEXT));
+	await user.press(screen.getByRole('button', { name: 'Report message' }));
+	await user.press(await screen.findByRole('radio', { name: 'Bullying or hate' }));
+	await user.press(screen.getByRole('button', { name: 'Send report' }));
+
+	await waitFor(async () => expect(await readStoredCache()).not.toContain(TEXT));
+	expect(api.getRequests('POST /reports')).toMatchObject([
+		{ body: { targetType: 'message', targetId: message.id } },
+	]);
+});
+
 test('the student’s own message cannot be reported', async () => {
 	const { user } = await renderThread();
 
