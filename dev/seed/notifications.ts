@@ -1,3 +1,46 @@
 import type { SeedContext } from './context';
+import { getPastTime, insertRow } from './sql';
 
-export async function seedNotifications(_context: SeedContext): Promise<void> {}
+/** Derives the notifications that the server would have stored for the other modules' rows. */
+export async function seedNotifications({ database, students }: SeedContext): Promise<void> {
+	await database.query(
+		`insert into notifications (user_id, kind, subject_id, visible_at, is_read, is_published)
+		select user_id, kind::notification_kind, subject_id, visible_at,
+			coalesce(is_read, visible_at < now() - interval '1 hour'), true
+		from (
+			select target_id, 'vote', id, visible_at, is_read from votes
+			union all
+			select owner_id, 'answer', answers.id, visible_at, is_read
+			from answers join asks on asks.id = ask_id
+			union all
+			select user_id, 'ask', ask_id, created_at, null from ask_recipients
+			union all
+			select posts.author_id, 'comment', comments.id, comments.created_at, null
+			from comments join posts on posts.id = post_id and posts.author_id <> comments.author_id
+			union all
+			select target_id, 'interest', id, visible_at, null from interests
+			union all
+			select addressee_id, 'friend_request', requester_id, created_at, null
+			from friend_requests where state = 'pending'
+		) as events (user_id, kind, subject_id, visible_at, is_read)
+		where user_id = any($1)`,
+		[Object.values(students).map(({ id }) => id)],
+	);
+
+	for (const row of [
+		{
+			kind: 'friend_accepted',
+			subject_id: students.woojin.id,
+			visible_at: getPastTime({ hours: 5 }),
+		},
+		{ kind: 'report_removed', visible_at: getPastTime({ hours: 27 }) },
+		{ kind: 'verification_approved', visible_at: getPastTime({ days: 20 }) },
+	]) {
+		await insertRow(database, 'notifications', {
+			...row,
+			user_id: students.yuna.id,
+			is_read: true,
+			is_published: true,
+		});
+	}
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useMe } from '../api/account';
+import { NotificationPresenter } from '../screens/notifications/NotificationPresenter';
 import { PhotoViewerScreen } from '../screens/photo-viewer/PhotoViewerScreen';
 import { ReceiptForwarder } from '../screens/store/ReceiptForwarder';
 import { useAppSelector } from '../store/hooks';
@@ -37,7 +38,10 @@ export function RootNavigator(): ReactElement {
 	return (
 		<>
 			{stage !== 'signedOut' && user?.role === 'student' && (
-				<ReceiptForwarder accountId={user.id} />
+				<>
+					<ReceiptForwarder accountId={user.id} />
+					<NotificationPresenter user={user} />
+				</>
 			)}
 			<StackNavigator>
 				<Stack.Group navigationKey={navigationKey}>

@@ -17,4 +17,5 @@ export const MIGRATIONS: readonly string[] = [
 		client_id TEXT NOT NULL UNIQUE,
 		entry TEXT NOT NULL
 	);`,
+	'CREATE TABLE announced_items (id TEXT PRIMARY KEY, channel TEXT NOT NULL);',
 ];

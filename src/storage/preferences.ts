@@ -1,8 +1,22 @@
 import type { Language } from '../i18n';
 import type { Database } from '../services/database';
 
+export type NotificationToggle =
+	| 'votes'
+	| 'reminder'
+	| 'messages'
+	| 'messagePreviews'
+	| 'asks'
+	| 'comments'
+	| 'friends'
+	| 'interests'
+	| 'moderation';
+
+/** A toggle that the student never changed is absent. */
+type NotificationPreferences = Partial<Record<`notifications.${NotificationToggle}`, 'on' | 'off'>>;
+
 /** Settings of the device, which remain after sign-out. */
-export interface Preferences {
+export interface Preferences extends NotificationPreferences {
 	language: 'system' | Language;
 	appearance: 'system' | 'light' | 'dark';
 }

@@ -1,1 +1,66 @@
-export const notifications = {};
+export const notifications = {
+	new: 'New',
+	lastWeek: 'Last 7 days',
+	earlier: 'Earlier',
+	empty: {
+		title: 'All quiet for now',
+		message: 'Votes, answers and friend requests will show up here.',
+		action: 'Find friends',
+	},
+	titles: {
+		vote: 'Someone picked you',
+		ask: '{{nickname}} wants to know',
+		answer: 'Someone answered your Ask',
+		comment: '{{nickname}} commented on your post',
+		anonymousComment: 'New comment on your post',
+		interest: 'Someone is interested in you',
+		friend_request: '{{nickname}} wants to be friends',
+		friend_accepted: 'You and {{nickname}} are now friends',
+		verification_approved: 'You’re verified',
+		verification_rejected: 'Your ID wasn’t approved',
+		report_removed: 'What you reported was removed',
+		report_kept: 'Your report was reviewed',
+	},
+	bodies: {
+		verification_approved: 'A moderator confirmed your school. Welcome!',
+		verification_rejected: 'A moderator couldn’t confirm your school from that photo.',
+		report_removed: 'Thanks for looking out for your school.',
+		report_kept: 'A moderator decided to keep it. Thanks for telling us.',
+	},
+	banners: {
+		board: 'Something new for you on the Board',
+		message: 'New message',
+		photo: 'Sent a photo',
+		messageSummary: 'New messages from {{threadCount}} friends',
+		summary_one: 'You have a new notification',
+		summary_other: 'You have {{count}} new notifications',
+	},
+	permission: {
+		allow: 'Turn on notifications',
+		denied: {
+			title: 'Don’t miss a kind word',
+			message: 'What people write anonymously never shows on your lock screen.',
+		},
+		blocked: {
+			title: 'Notifications are off',
+			message: 'Allow them for Hallnote in your phone’s settings to get alerts and reminders.',
+		},
+	},
+	settings: {
+		title: 'Notification settings',
+		groups: { polls: 'Polls', chat: 'Chat', activity: 'Friends and school' },
+		toggles: {
+			votes: { title: 'Votes', description: 'When someone picks you' },
+			reminder: { title: 'Next round', description: 'When you can vote again' },
+			messages: { title: 'Messages', description: 'When a friend writes to you' },
+			messagePreviews: { title: 'Previews', description: 'Show the message’s text' },
+			asks: { title: 'Asks', description: 'New Asks and answers' },
+			comments: { title: 'Comments', description: 'On your Board posts' },
+			friends: { title: 'Friend requests', description: 'Received and accepted' },
+			interests: { title: 'Interest', description: 'When someone sends it' },
+			moderation: { title: 'Moderators', description: 'ID checks and your reports' },
+		},
+		deliveryNote:
+			'Only the next-round reminder can reach you while Hallnote is closed. The rest arrives when you open it. Whatever you turn off still shows behind the bell or in Chat.',
+	},
+};

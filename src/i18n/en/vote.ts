@@ -47,9 +47,6 @@ export const vote = {
 		isSet: 'Reminder on',
 		notificationTitle: 'Your next round is ready',
 		notificationBody: 'New polls are waiting. Make a friend’s day!',
-		permissionTitle: 'Notifications are off',
-		permissionMessage:
-			'Allow them in your phone’s settings, and we’ll tell you when you can vote again.',
 		permissionDenied: 'We can’t remind you without notifications.',
 	},
 	suspended: {

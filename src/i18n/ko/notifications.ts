@@ -1,1 +1,65 @@
-export const notifications = {};
+export const notifications = {
+	new: '새 알림',
+	lastWeek: '최근 7일',
+	earlier: '이전 알림',
+	empty: {
+		title: '아직 새 소식이 없어요',
+		message: '받은 투표와 답변, 친구 요청이 여기에 모여요.',
+		action: '친구 찾기',
+	},
+	titles: {
+		vote: '누군가 나를 뽑았어요',
+		ask: '{{nickname}} 님이 질문했어요',
+		answer: '내 질문에 답변이 왔어요',
+		comment: '{{nickname}} 님이 댓글을 남겼어요',
+		anonymousComment: '내 글에 새 댓글이 달렸어요',
+		interest: '누군가 나에게 관심이 있어요',
+		friend_request: '{{nickname}} 님이 친구 요청을 보냈어요',
+		friend_accepted: '{{nickname}} 님과 친구가 됐어요',
+		verification_approved: '학교 인증이 끝났어요',
+		verification_rejected: '학생증이 승인되지 않았어요',
+		report_removed: '신고한 내용이 삭제됐어요',
+		report_kept: '신고 검토가 끝났어요',
+	},
+	bodies: {
+		verification_approved: '운영자가 학교를 확인했어요. 환영해요!',
+		verification_rejected: '운영자가 사진으로 학교를 확인하지 못했어요.',
+		report_removed: '우리 학교를 함께 지켜 줘서 고마워요.',
+		report_kept: '운영자가 그대로 두기로 했어요. 알려 줘서 고마워요.',
+	},
+	banners: {
+		board: '게시판에 새 소식이 있어요',
+		message: '새 메시지가 왔어요',
+		photo: '사진을 보냈어요',
+		messageSummary: '친구 {{threadCount}}명이 메시지를 보냈어요',
+		summary_other: '새 알림이 {{count}}개 있어요',
+	},
+	permission: {
+		allow: '알림 켜기',
+		denied: {
+			title: '기분 좋은 소식, 놓치지 마세요',
+			message: '익명으로 쓴 글은 잠금 화면에 보이지 않아요.',
+		},
+		blocked: {
+			title: '알림이 꺼져 있어요',
+			message: '휴대폰 설정에서 알림을 허용하면 새 소식과 다음 라운드를 알려 드려요.',
+		},
+	},
+	settings: {
+		title: '알림 설정',
+		groups: { polls: '투표', chat: '채팅', activity: '친구와 학교' },
+		toggles: {
+			votes: { title: '받은 투표', description: '누군가 나를 뽑았을 때' },
+			reminder: { title: '다음 라운드', description: '다시 투표할 수 있을 때' },
+			messages: { title: '메시지', description: '친구가 말을 걸었을 때' },
+			messagePreviews: { title: '미리보기', description: '알림에 메시지 내용 표시' },
+			asks: { title: '질문', description: '새 질문과 답변' },
+			comments: { title: '댓글', description: '내 글에 달린 댓글' },
+			friends: { title: '친구 요청', description: '받은 요청과 수락 소식' },
+			interests: { title: '관심', description: '누군가 관심을 보냈을 때' },
+			moderation: { title: '운영자', description: '학교 인증과 신고 결과' },
+		},
+		deliveryNote:
+			'앱이 닫혀 있을 때는 다음 라운드 알림만 울리고, 나머지는 앱을 열면 도착해요. 알림을 꺼도 알림 목록과 채팅에서는 볼 수 있어요.',
+	},
+};

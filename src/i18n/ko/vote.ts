@@ -45,8 +45,6 @@ export const vote = {
 		isSet: '알림 예약됨',
 		notificationTitle: '다음 라운드가 열렸어요',
 		notificationBody: '새 질문이 기다리고 있어요. 친구에게 칭찬을 보내 볼까요?',
-		permissionTitle: '알림이 꺼져 있어요',
-		permissionMessage: '휴대폰 설정에서 알림을 허용하면 투표가 다시 열릴 때 알려 드려요.',
 		permissionDenied: '알림을 허용해야 알려 드릴 수 있어요.',
 	},
 	suspended: {

@@ -1,11 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { differenceInHours } from 'date-fns/differenceInHours';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBadges } from '../../api/account';
 import {
 	type ReceivedVote,
-	refreshInbox,
 	useInboxSummary,
 	useMarkInboxRead,
 	useReceivedVotes,
@@ -32,7 +30,6 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
 	const unreadCount = badgesQuery.data?.unreadVoteCount ?? 0;
 	useRefetchOnFocus(votesQuery);
 	useRefetchOnFocus(summaryQuery);
-	useRefreshOnNewVotes(unreadCount);
 
 	const summary = summaryQuery.isLoading ? (
 		<WeekSummarySkeleton />
@@ -85,19 +82,6 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
 /** Sections follow the time and not `isRead`, so that a vote stays in place once it is opened. */
 function isRecent(vote: ReceivedVote): boolean {
 	return differenceInHours(Date.now(), vote.visibleAt) < 24;
-}
-
-/** Keeps the list in step with the tab's badge. */
-function useRefreshOnNewVotes(unreadCount: number): void {
-	const queryClient = useQueryClient();
-	const previousCountRef = useRef(unreadCount);
-
-	useEffect(() => {
-		if (unreadCount > previousCountRef.current) {
-			void refreshInbox(queryClient);
-		}
-		previousCountRef.current = unreadCount;
-	}, [queryClient, unreadCount]);
 }
 
 function MarkAllReadButton({ unreadCount }: { unreadCount: number }): ReactElement {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { ReceivedVote } from '../../api/inbox';
 import { EmojiTile } from '../../components/EmojiTile';
 import { Icon } from '../../components/Icon';
 import { IconLabel } from '../../components/IconLabel';
 import { Row } from '../../components/Row';
+import { UnreadDot } from '../../components/UnreadDot';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQuestionText } from '../../hooks/useQuestionText';
-import { radii, useAppTheme } from '../../theme';
 import { genderIcons } from './genderIcons';
 
 interface ReceivedVoteRowProps {
@@ -18,7 +17,6 @@ interface ReceivedVoteRowProps {
 
 export function ReceivedVoteRow({ vote, onPress }: ReceivedVoteRowProps): ReactElement {
 	const { t } = useTranslation('inbox');
-	const { colors } = useAppTheme();
 	const { formatRelativeTime } = useFormatters();
 	const questionText = useQuestionText()(vote.question);
 	const details = `${t(`voter.${vote.voterGender}`)} · ${formatRelativeTime(vote.visibleAt)}`;
@@ -32,17 +30,9 @@ export function ReceivedVoteRow({ vote, onPress }: ReceivedVoteRowProps): ReactE
 			titleVariant={vote.isRead ? 'body' : 'bodyStrong'}
 			subtitle={<IconLabel icon={genderIcons[vote.voterGender]} label={details} />}
 			trailing={
-				vote.isRead ? (
-					<Icon name="chevron-right" size={22} color="supportingText" />
-				) : (
-					<View style={[styles.unreadDot, { backgroundColor: colors.accentText }]} />
-				)
+				vote.isRead ? <Icon name="chevron-right" size={22} color="supportingText" /> : <UnreadDot />
 			}
 			onPress={onPress}
 		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	unreadDot: { width: 10, height: 10, margin: 6, borderRadius: radii.pill },
-});

@@ -1,74 +1,56 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { REMINDER_ID, useNotificationToggles } from '../../hooks/useNotificationToggles';
 import { useToast } from '../../hooks/useToast';
+import { VOTE_LINK } from '../../navigation/notificationLinks';
 import { useServices } from '../../providers/ServicesProvider';
 
-/** Constant, so that a second reminder replaces the first. */
-const REMINDER_ID = 'vote-round';
-const REMINDER_LINK = 'hallnote://vote';
-
-/** Schedules a notification on the device for the end of the cooldown, or cancels it. */
+/** Switches the reminder setting. While it is on, schedules a notification for `deliverAt`. */
 export function ReminderButton({ deliverAt }: { deliverAt: number }): ReactElement {
-	const { t } = useTranslation(['vote', 'common']);
+	const { t } = useTranslation('vote', { keyPrefix: 'reminder' });
 	const { notifications } = useServices();
 	const { showToast, showErrorToast } = useToast();
-	const confirm = useConfirm();
-	const [isScheduled, setIsScheduled] = useState(false);
+	const { permission, requestPermission } = useNotificationPermission();
+	const { isEnabled, setEnabled } = useNotificationToggles();
+	const isScheduled = isEnabled('reminder') && permission === 'granted';
 
-	async function offerSystemSettings(): Promise<void> {
-		const shouldOpenSettings = await confirm({
-			icon: 'bell-off-outline',
-			title: t('reminder.permissionTitle'),
-			message: t('reminder.permissionMessage'),
-			confirmLabel: t('common:openSettings'),
-			cancelLabel: t('common:notNow'),
-		});
-		if (shouldOpenSettings) {
-			await notifications.openSettings();
+	useEffect(() => {
+		if (!isScheduled) {
+			return;
 		}
-	}
+		const texts = { title: t('notificationTitle'), body: t('notificationBody') };
+		notifications
+			.scheduleNotification(
+				{ ...texts, id: REMINDER_ID, channel: 'reminders', link: VOTE_LINK },
+				new Date(deliverAt),
+			)
+			.catch(showErrorToast);
+	}, [deliverAt, isScheduled, notifications, showErrorToast, t]);
 
-	async function scheduleReminder(): Promise<void> {
-		const permission = await notifications.requestPermission();
-		if (permission === 'blocked') {
-			return offerSystemSettings();
+	async function enableReminder(): Promise<void> {
+		const result = await requestPermission();
+		if (result === 'granted') {
+			await setEnabled('reminder', true);
+		} else if (result === 'denied') {
+			showToast(t('permissionDenied'), 'error');
 		}
-		if (permission !== 'granted') {
-			return showToast(t('reminder.permissionDenied'), 'error');
-		}
-		await notifications.scheduleNotification(
-			{
-				id: REMINDER_ID,
-				channel: 'reminders',
-				title: t('reminder.notificationTitle'),
-				body: t('reminder.notificationBody'),
-				link: REMINDER_LINK,
-			},
-			new Date(deliverAt),
-		);
-		setIsScheduled(true);
-	}
-
-	async function cancelReminder(): Promise<void> {
-		await notifications.cancelNotification(REMINDER_ID);
-		setIsScheduled(false);
 	}
 
 	return isScheduled ? (
 		<Button
-			label={t('reminder.isSet')}
-			aria-label={`${t('reminder.isSet')}. ${t('reminder.cancel')}`}
+			label={t('isSet')}
+			aria-label={`${t('isSet')}. ${t('cancel')}`}
 			icon="bell-check"
 			variant="secondary"
-			onPress={() => cancelReminder().catch(showErrorToast)}
+			onPress={() => setEnabled('reminder', false).catch(showErrorToast)}
 		/>
 	) : (
 		<Button
-			label={t('reminder.set')}
+			label={t('set')}
 			icon="bell-ring-outline"
-			onPress={() => scheduleReminder().catch(showErrorToast)}
+			onPress={() => enableReminder().catch(showErrorToast)}
 		/>
 	);
 }
