@@ -50,17 +50,22 @@ union all
 select blocked_id, blocker_id from blocks;
 
 create function count_friend_requests(viewer_id uuid)
-returns bigint language sql stable as $$
-    select count(*) from friend_requests
-    join students on students.id = requester_id
-    where addressee_id = viewer_id and state = 'pending'
+returns bigint language plpgsql stable as $$
+begin
+    return (
+        select count(*) from friend_requests
+        join students on students.id = requester_id
+        where addressee_id = viewer_id and state = 'pending'
+    );
+end
 $$;
 
 create type relationship as enum ('none', 'request_sent', 'request_received', 'friend', 'self');
 
 create function get_relationship(viewer_id uuid, student_id uuid)
-returns relationship language sql stable as $$
-    select case
+returns relationship language plpgsql stable as $$
+begin
+    return case
         when student_id = viewer_id then 'self'
         when exists (select from friendships where user_id = viewer_id and friend_id = student_id)
             then 'friend'
@@ -73,7 +78,8 @@ returns relationship language sql stable as $$
             where requester_id = student_id and addressee_id = viewer_id and state = 'pending'
         ) then 'request_received'
         else 'none'
-    end::relationship
+    end::relationship;
+end
 $$;
 
 create type schoolmate_profile as (

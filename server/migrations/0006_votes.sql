@@ -59,6 +59,11 @@ create index on votes (target_id, visible_at, id);
 create index on votes (target_id, visible_at) where not is_read;
 
 create function count_unread_votes(viewer_id uuid, viewed_at timestamptz)
-returns bigint language sql stable as $$
-    select count(*) from votes where target_id = viewer_id and visible_at <= viewed_at and not is_read
+returns bigint language plpgsql stable as $$
+begin
+    return (
+        select count(*) from votes
+        where target_id = viewer_id and visible_at <= viewed_at and not is_read
+    );
+end
 $$;
