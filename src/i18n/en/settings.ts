@@ -29,7 +29,7 @@ export const settings = {
 		title: 'Edit profile',
 		saved: 'Profile saved.',
 		votesNotice:
-			'Votes you’ve already sent keep their hints, so a new nickname won’t give them away.',
+			'If you change your nickname, hints on votes you’ve already sent still spell the old one.',
 		suspended: 'While you’re suspended, you can only remove your photo.',
 	},
 	export: {
@@ -41,7 +41,7 @@ export const settings = {
 	},
 	signOut: {
 		title: 'Sign out?',
-		message: 'Your friends, votes and chats will be here when you’re back.',
+		message: 'Everything in your account will be here when you’re back.',
 		unsent_one: '{{count}} message hasn’t been sent yet. Signing out deletes it.',
 		unsent_other: '{{count}} messages haven’t been sent yet. Signing out deletes them.',
 	},

@@ -28,7 +28,7 @@ export const settings = {
 	editProfile: {
 		title: '프로필 수정',
 		saved: '프로필을 저장했어요.',
-		votesNotice: '이미 보낸 표의 힌트는 그대로라서, 닉네임을 바꿔도 내 표인지 티가 나지 않아요.',
+		votesNotice: '닉네임을 바꿔도 이미 보낸 표의 힌트에는 예전 닉네임이 나와요.',
 		suspended: '이용 정지 중에는 사진 삭제만 할 수 있어요.',
 	},
 	export: {
@@ -40,7 +40,7 @@ export const settings = {
 	},
 	signOut: {
 		title: '로그아웃할까요?',
-		message: '다시 로그인하면 친구, 받은 표, 채팅이 그대로 있어요.',
+		message: '다시 로그인하면 모두 그대로 남아 있어요.',
 		unsent_other: '아직 보내지 못한 메시지가 {{count}}개 있어요. 로그아웃하면 사라져요.',
 	},
 	changeSchool: {

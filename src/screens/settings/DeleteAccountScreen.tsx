@@ -6,12 +6,11 @@ import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
-import { SkeletonRows } from '../../components/Skeleton';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppDispatch } from '../../store/hooks';
 import { clearSession } from '../../store/sessionThunks';
 import { AnonymousTextSheet } from './AnonymousTextSheet';
-import { DeletionConsequences } from './DeletionConsequences';
+import { DeletionConsequences, DeletionConsequencesSkeleton } from './DeletionConsequences';
 
 export function DeleteAccountScreen(): ReactElement {
 	const { t } = useTranslation('settings');
@@ -63,7 +62,7 @@ export function DeleteAccountScreen(): ReactElement {
 				)
 			}
 		>
-			<QueryView query={previewQuery} skeleton={<SkeletonRows count={3} leading="tile" />}>
+			<QueryView query={previewQuery} skeleton={<DeletionConsequencesSkeleton />}>
 				{(preview) => (
 					<>
 						{isPrime && <Notice tone="warning" message={t('deleteAccount.prime')} />}

@@ -4,7 +4,23 @@ import { useCurrentUser } from '../../api/account';
 import { FieldGroup } from '../../components/FieldGroup';
 import { NoteIllustration } from '../../components/NoteIllustration';
 import { Row } from '../../components/Row';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonRows } from '../../components/Skeleton';
 import { ExportRow } from './ExportRow';
+
+const illustration = <NoteIllustration emoji="👋" color="rose" />;
+
+export function DeletionConsequencesSkeleton(): ReactElement {
+	const { t } = useTranslation('settings');
+
+	return (
+		<>
+			{illustration}
+			<SectionHeader title={t('whatHappens')} />
+			<SkeletonRows count={3} leading="tile" />
+		</>
+	);
+}
 
 export function DeletionConsequences({
 	erasureDelayDays,
@@ -17,7 +33,7 @@ export function DeletionConsequences({
 
 	return (
 		<>
-			<NoteIllustration emoji="👋" color="rose" />
+			{illustration}
 			<FieldGroup title={t('whatHappens')}>
 				<Row
 					icon="eye-off-outline"

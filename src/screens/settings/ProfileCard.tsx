@@ -10,6 +10,10 @@ import { IconTile } from '../../components/IconTile';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { spacing } from '../../theme';
+import { getTextLength } from '../../utils/graphemes';
+
+/** The number of Hangul syllables that fit on one line in the `title` variant. */
+const MAX_TITLE_LENGTH = 9;
 
 /** The header of Settings, for a student or for a moderator, who has no nickname. */
 export function ProfileCard({ user }: { user: Me }): ReactElement {
@@ -18,6 +22,7 @@ export function ProfileCard({ user }: { user: Me }): ReactElement {
 	const isSmallScreen = useIsSmallScreen();
 	const { nickname, avatarUrl, school, grade, classNo } = user;
 	const avatarSize = isSmallScreen ? 56 : 72;
+	const isNameCompact = isSmallScreen || getTextLength(nickname ?? '') > MAX_TITLE_LENGTH;
 
 	return (
 		<GradientCard color={user.isPrime ? 'prime' : 'blue'} style={styles.card}>
@@ -28,7 +33,7 @@ export function ProfileCard({ user }: { user: Me }): ReactElement {
 					<Avatar nickname={nickname} avatarUrl={avatarUrl} size={avatarSize} />
 				)}
 				<View accessible style={styles.texts}>
-					<AppText variant={isSmallScreen ? 'heading' : 'title'} color="onPrimary">
+					<AppText variant={isNameCompact ? 'heading' : 'title'} color="onPrimary">
 						{nickname ?? t('moderator')}
 					</AppText>
 					<AppText variant="smallStrong" color="onPrimary">
