@@ -6,7 +6,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{queries::find_visible_answer, schemas::SendAnswerRequest};
+use super::schemas::SendAnswerRequest;
 use crate::{
     anonymity::compute_visible_at,
     auth::ActiveStudent,
@@ -64,7 +64,14 @@ pub async fn send_answer(
         .await?
         .ok_or(ErrorCode::NotFound)?;
     if let Some(answer_id) = insert_answer(&mut transaction, &answer).await? {
-        notify_owner(&mut transaction, owner_id, answer_id, answer.visible_at).await?;
+        // Stored for a withheld answer too, and filtered on every read. Otherwise an owner who mutes
+        // a word for a few seconds would learn from the notification when the answer was written.
+        let notification = NewNotification {
+            kind: NotificationKind::Answer,
+            subject_id: Some(answer_id),
+            visible_at: answer.visible_at,
+        };
+        create_notifications(&mut transaction, &[owner_id], notification).await?;
     } else if !is_retry(&mut transaction, &answer).await? {
         return Err(ErrorCode::AlreadyAnswered.into());
     }
@@ -128,22 +135,4 @@ async fn is_retry(connection: &mut PgConnection, answer: &NewAnswer<'_>) -> sqlx
     )
     .fetch_one(connection)
     .await
-}
-
-/// Stores no notification for an answer that a muted sender or a muted word withholds.
-async fn notify_owner(
-    connection: &mut PgConnection,
-    owner_id: Uuid,
-    answer_id: Uuid,
-    visible_at: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    let recipient_id = find_visible_answer(connection, owner_id, answer_id, visible_at)
-        .await?
-        .map(|_| owner_id);
-    let notification = NewNotification {
-        kind: NotificationKind::Answer,
-        subject_id: Some(answer_id),
-        visible_at,
-    };
-    create_notifications(connection, recipient_id.as_slice(), notification).await
 }

@@ -4,6 +4,7 @@ use sqlx::PgPool;
 use super::helpers::*;
 use crate::{
     board::helpers::{get_id, list_field},
+    notifications::helpers::assert_notified,
     support::{MIGRATOR, TestApp, TestUser},
 };
 
@@ -48,10 +49,7 @@ async fn later_answer_is_dropped_from_lists_counts_and_notifications(pool: PgPoo
         list_field(&owner, "/me/asks", "answerCount").await,
         json!([0, 0])
     );
-    assert_eq!(
-        app.count_rows("notifications where kind = 'answer'").await,
-        1
-    );
+    assert_notified(&app, &owner, None).await;
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -4,6 +4,7 @@ use sqlx::PgPool;
 use super::helpers::*;
 use crate::{
     board::helpers::{get_id, list_field},
+    notifications::helpers::assert_notified,
     support::{MIGRATOR, ResponseExt},
 };
 
@@ -53,10 +54,21 @@ async fn matching_answer_is_neither_counted_nor_notified(pool: PgPool) {
         list_field(&owner, "/me/asks", "answerCount").await,
         json!([0])
     );
-    assert_eq!(
-        app.count_rows("notifications where kind = 'answer'").await,
-        0
-    );
+    assert_notified(&app, &owner, None).await;
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn notification_does_not_reveal_that_a_word_was_muted_at_the_time_of_writing(pool: PgPool) {
+    let (app, owner, author) = start_with_friends(pool).await;
+    let ask = create_ask(&owner).await;
+    let words = submit_muted_word(&owner, "quiet").await.expect_json();
+    send_answer(&author, &ask, "Quiet, then funny").await;
+
+    let word_path = format!("/mutes/words/{}", get_id(&words["items"][0]));
+    owner.delete(&word_path).await.assert_status_success();
+    app.deliver_anonymous_items();
+
+    assert_notified(&app, &owner, Some("answer")).await;
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
