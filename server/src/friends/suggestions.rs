@@ -60,7 +60,8 @@ pub async fn list_friend_suggestions(
                union all
                select requester_id from friend_requests where addressee_id = $1
                union all
-               select target_id from reported_items where reporter_id = $1
+               -- Dismissed reports count too, or the suggestions would show a report's outcome.
+               select target_id from reports where reporter_id = $1
            )
            order by is_classmate desc, sampled_mutual_count desc nulls last, nickname_key
            limit $3"#,

@@ -6,6 +6,7 @@ use sqlx::PgPool;
 use super::helpers::*;
 use crate::{
     board::helpers::{delete_user_row, move_to_another_school},
+    friends::{list_nicknames, remove_friend},
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt},
 };
@@ -172,4 +173,22 @@ async fn reporter_of_a_user_is_not_notified_of_a_suspension(pool: PgPool) {
     .await;
 
     assert_eq!(school.app.count_rows("notifications").await, 0);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn friend_suggestions_do_not_reveal_the_dismissal_of_a_report_on_a_user(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    let mutual_friend = school.app.create_friend(&school.author, "Sora").await;
+    school
+        .app
+        .insert_friendship(&school.reporter, &mutual_friend)
+        .await;
+    remove_friend(&school.reporter, &school.author).await;
+    let list_suggestions = || list_nicknames(&school.reporter, "/friend-suggestions");
+    assert_eq!(list_suggestions().await, ["Minseo"]);
+    let case_id = school.create_case("user").await;
+
+    decide_case(&school.moderator, case_id, "dismiss").await;
+
+    assert!(list_suggestions().await.is_empty());
 }
