@@ -65,6 +65,9 @@ pub async fn is_takedown_available(
 }
 
 /// Returns the ID of the item's open case, which the first report creates.
+///
+/// An answer stays visible after the reporter's change of school. Its case belongs to the school of
+/// the Ask, since the moderators of the new school have no authority over the author.
 pub async fn upsert_open_case(
     connection: &mut PgConnection,
     report: &NewReport<'_>,
@@ -73,7 +76,13 @@ pub async fn upsert_open_case(
     sqlx::query_scalar!(
         "insert into report_cases
              (school_id, target_type, target_id, is_anonymous, is_urgent, created_at)
-         values ($1, $2, $3, $4, $5, $6)
+         values (
+             coalesce(
+                 (select school_id from answers join asks on asks.id = ask_id where answers.id = $3),
+                 $1
+             ),
+             $2, $3, $4, $5, $6
+         )
          on conflict (target_id, school_id) where state = 'open'
              do update set is_urgent = report_cases.is_urgent or excluded.is_urgent
          returning id",

@@ -9,6 +9,7 @@ use crate::{
     board::helpers::list_field,
     moderation::helpers::decide_case,
     support::{MIGRATOR, ResponseExt},
+    verifications::school_change::change_school,
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -211,4 +212,15 @@ async fn report_61_within_an_hour_is_rate_limited(pool: PgPool) {
     let response = submit_report(&school.reporter, post, "spam").await;
 
     response.assert_error(429, "rate_limited");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn answer_reported_after_a_change_of_school_reaches_the_school_of_its_ask(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    let answer = school.create_target("answer").await;
+    change_school(&school.reporter, school.app.create_school().await).await;
+
+    let case_id = school.report_target(answer).await;
+
+    assert_eq!(school.list_cases().await[0]["id"], json!(case_id));
 }
