@@ -89,10 +89,12 @@ async fn handle_duplicate(
     client_id: Uuid,
 ) -> ApiResult<Message> {
     let message = fetch_sent_message(state, sender_id, client_id).await?;
-    let (recipient_id, unread) =
-        fetch_recipient_unread(&state.pool, sender_id, message.thread_id).await?;
-    state
-        .hub
-        .publish_event(&[recipient_id], &ServerEvent::ThreadUnread(unread));
+    if let Some((recipient_id, unread)) =
+        fetch_recipient_unread(&state.pool, sender_id, message.thread_id).await?
+    {
+        state
+            .hub
+            .publish_event(&[recipient_id], &ServerEvent::ThreadUnread(unread));
+    }
     Ok(message)
 }

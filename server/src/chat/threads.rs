@@ -166,26 +166,29 @@ pub async fn lower_unread_count(
     Ok(unread)
 }
 
-/// Returns the other member of the thread, and that member's unread count.
+/// Returns the other member of the thread, and that member's unread count. Returns `None` if that
+/// member can no longer open the thread.
 pub async fn fetch_recipient_unread(
     pool: &PgPool,
     sender_id: Uuid,
     thread_id: Uuid,
-) -> sqlx::Result<(Uuid, ThreadUnread)> {
+) -> sqlx::Result<Option<(Uuid, ThreadUnread)>> {
     let row = sqlx::query!(
         r#"select member_id as "member_id!", unread_count as "unread_count!",
                last_sequence_number as "last_sequence_number!"
-           from member_threads where peer_id = $1 and id = $2"#,
+           from visible_threads where peer_id = $1 and id = $2"#,
         sender_id,
         thread_id,
     )
-    .fetch_one(pool)
+    .fetch_optional(pool)
     .await?;
 
-    let unread = ThreadUnread {
-        thread_id,
-        unread_count: row.unread_count,
-        last_sequence_number: row.last_sequence_number,
-    };
-    Ok((row.member_id, unread))
+    Ok(row.map(|row| {
+        let unread = ThreadUnread {
+            thread_id,
+            unread_count: row.unread_count,
+            last_sequence_number: row.last_sequence_number,
+        };
+        (row.member_id, unread)
+    }))
 }

@@ -141,3 +141,16 @@ async fn rate_limit_refills_over_time(pool: PgPool) {
 
     assert_eq!(chat.send_text("hello").await["sequenceNumber"], 11);
 }
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn repeated_message_of_a_blocked_student_publishes_no_event(pool: PgPool) {
+    let mut chat = Conversation::new(pool).await;
+    let request = build_text_request(chat.thread_id, "hello");
+    chat.socket.send_message(request.clone()).await;
+    chat.insert_block().await;
+    let mut blocker_socket = chat.app.connect_socket(&chat.recipient).await;
+
+    chat.socket.send_message(request).await;
+
+    blocker_socket.assert_no_event().await;
+}
