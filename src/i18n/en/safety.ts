@@ -141,7 +141,8 @@ export const safety = {
 			},
 			board: {
 				title: 'Anonymous posts and comments',
-				message: 'No hints at all. A label like “Anonymous 2” is yours within one post only.',
+				message:
+					'No hints, but they appear right away, so people can see when you posted. A label like “Anonymous 2” is yours within one post only.',
 			},
 			interest: { title: 'Showing interest', message: 'They see your grade, never your name.' },
 			named: {
@@ -159,8 +160,9 @@ export const safety = {
 					'Votes, answers and interest arrive in batches, and nobody sees when you’re online.',
 			},
 			smallGrades: {
-				title: 'Small grades stay hidden',
-				message: 'Your grade is a hint only if at least 3 students here share it.',
+				title: 'No hint for small grades',
+				message:
+					'Your grade is a hint only if at least 3 students here share it. A missing hint does show that your grade is small.',
 			},
 			photos: {
 				title: 'Photos are cleaned',
