@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AvatarDraft } from '../hooks/useAvatarDraft';
 import { radii, spacing, useAppTheme } from '../theme';
-import { ActionSheet, type SheetAction } from './ActionSheet';
+import type { SheetAction } from './ActionSheet';
 import { Avatar } from './Avatar';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PressableScale } from './PressableScale';
 import { ProgressBar } from './ProgressBar';
 
@@ -26,18 +27,12 @@ export function AvatarField({ draft, nickname }: AvatarFieldProps): ReactElement
 	const { photos, previewUri, removeAvatar } = draft;
 	const [attachment] = photos.attachments;
 
-	const actions: SheetAction[] = [
-		{ label: t('takePhoto'), icon: 'camera-outline', onPress: () => photos.addPhotos('camera') },
-		{ label: t('choosePhoto'), icon: 'image-outline', onPress: () => photos.addPhotos('library') },
-	];
-	if (previewUri) {
-		actions.push({
-			label: t('avatar.remove'),
-			icon: 'trash-can-outline',
-			isDestructive: true,
-			onPress: removeAvatar,
-		});
-	}
+	const removeAction: SheetAction = {
+		label: t('avatar.remove'),
+		icon: 'trash-can-outline',
+		isDestructive: true,
+		onPress: removeAvatar,
+	};
 
 	return (
 		<View style={styles.field}>
@@ -87,10 +82,11 @@ export function AvatarField({ draft, nickname }: AvatarFieldProps): ReactElement
 					/>
 				</View>
 			)}
-			<ActionSheet
+			<PhotoSourceSheet
 				isOpen={isSheetOpen}
 				title={t('avatar.title')}
-				actions={actions}
+				extraActions={previewUri ? [removeAction] : []}
+				onSelect={photos.addPhotos}
 				onClose={() => setIsSheetOpen(false)}
 			/>
 		</View>

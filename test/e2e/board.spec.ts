@@ -31,7 +31,7 @@ test('a schoolmate opens the photo of a new post', async ({ createStudent, openA
 	await authorPhone.tapButton('Write a post');
 	await authorPhone.page.getByLabel('Title').fill('Festival poster');
 	await authorPhone.tapButton(/Add photos/);
-	await authorPhone.pickPhotos(authorPhone.getByText('Choose from library'));
+	await authorPhone.pickPhotos(authorPhone.getByText('Choose from my photos'));
 	await authorPhone.tapButton('Post anonymously');
 	await expect(authorPhone.getByText('Posted anonymously')).toBeVisible();
 

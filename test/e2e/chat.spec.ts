@@ -85,7 +85,7 @@ test('a photo reaches the friend', async ({ phones }) => {
 	const download = phones.minseo.page.waitForResponse(/\/uploads\/.+\/thumbnail/);
 
 	await phones.yuna.tapButton('Add a photo');
-	await phones.yuna.pickPhotos(phones.yuna.getByText('Choose from your photos'));
+	await phones.yuna.pickPhotos(phones.yuna.getByText('Choose from my photos'));
 	await phones.yuna.tapButton('Send photo');
 
 	await expect(phones.minseo.page.getByRole('button', { name: 'Yuna: Photo' })).toBeVisible();

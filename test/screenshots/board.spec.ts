@@ -83,7 +83,7 @@ test('compose', async ({ openApp, seed }) => {
 	const phone = await openApp(seed.students.yuna);
 	async function addPhoto(photo: 'festival' | 'cat') {
 		await phone.getByText(phone.t('board:photos.add')).click();
-		await phone.pickPhotos(phone.getByText(phone.t('board:photos.choose')), [
+		await phone.pickPhotos(phone.getByText(phone.t('photos:choosePhoto')), [
 			getSamplePhotoPath(photo),
 		]);
 	}

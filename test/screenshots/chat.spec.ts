@@ -60,7 +60,7 @@ test('photo', async ({ openApp, seed }) => {
 	await sendText(phone, 'I would do anything for her');
 	await captureScreen(phone);
 	await phone.tapButton(phone.t('chat:composer.addPhoto'));
-	await phone.pickPhotos(phone.getByText(phone.t('chat:composer.choosePhoto')));
+	await phone.pickPhotos(phone.getByText(phone.t('photos:choosePhoto')));
 	await phone.getByText(phone.t('chat:composer.sendPhoto')).waitFor();
 	await captureScreen(phone, 'confirmation');
 	await phone.tapButton(phone.t('chat:composer.sendPhoto'));

@@ -101,8 +101,6 @@ export const board = {
 		add: 'Add photos',
 		hint: 'Up to {{max}}. Location data is removed.',
 		uploadFailed: 'A photo didn’t upload. Retry it or remove it.',
-		choose: 'Choose from library',
-		take: 'Take a photo',
 	},
 	date: {
 		exam: 'Exam date',

@@ -50,8 +50,6 @@ export const chat = {
 		send: 'Send',
 		tooLong: 'That’s {{length}} characters. The limit is {{maxLength}}.',
 		addPhoto: 'Add a photo',
-		takePhoto: 'Take a photo',
-		choosePhoto: 'Choose from your photos',
 		previewTitle: 'Send to {{nickname}}?',
 		sendPhoto: 'Send photo',
 	},

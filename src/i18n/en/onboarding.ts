@@ -2,8 +2,6 @@ export const onboarding = {
 	account: 'Your account',
 	help: 'Get help',
 	offline: 'Connect to finish joining.',
-	takePhoto: 'Take a photo',
-	choosePhoto: 'Choose from my photos',
 	rules: {
 		title: 'Keep Hallnote kind',
 		message: 'Everyone here agrees to four rules.',

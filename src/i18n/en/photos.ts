@@ -1,4 +1,6 @@
 export const photos = {
+	takePhoto: 'Take a photo',
+	choosePhoto: 'Choose from my photos',
 	uploading: 'Uploading {{label}}',
 	remove: 'Remove {{label}}',
 	retry: 'Retry',

@@ -105,8 +105,6 @@ export const board = {
 		add: '사진 추가',
 		hint: '최대 {{max}}장 · 위치 정보는 지워져요.',
 		uploadFailed: '올리지 못한 사진을 다시 올리거나 지워 주세요.',
-		choose: '앨범에서 선택',
-		take: '사진 찍기',
 	},
 	date: {
 		exam: '시험 날짜',

@@ -50,8 +50,6 @@ export const chat = {
 		send: '보내기',
 		tooLong: '{{maxLength}}자까지 보낼 수 있어요. 지금은 {{length}}자예요.',
 		addPhoto: '사진 추가',
-		takePhoto: '사진 찍기',
-		choosePhoto: '앨범에서 선택',
 		previewTitle: '{{nickname}} 님에게 보낼까요?',
 		sendPhoto: '사진 보내기',
 	},

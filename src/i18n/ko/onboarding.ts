@@ -2,8 +2,6 @@ export const onboarding = {
 	account: '내 계정',
 	help: '도움 받기',
 	offline: '가입을 마치려면 인터넷에 연결해 주세요.',
-	takePhoto: '사진 찍기',
-	choosePhoto: '앨범에서 고르기',
 	rules: {
 		title: '함께 지킬 약속',
 		message: '모두가 이 네 가지 규칙을 지켜요.',

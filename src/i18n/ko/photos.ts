@@ -1,4 +1,6 @@
 export const photos = {
+	takePhoto: '사진 찍기',
+	choosePhoto: '앨범에서 고르기',
 	uploading: '{{label}} 올리는 중',
 	remove: '{{label}} 삭제',
 	retry: '재시도',

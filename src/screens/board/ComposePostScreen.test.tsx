@@ -167,7 +167,7 @@ test('a failed photo blocks posting until its retry succeeds', async () => {
 	const photo = buildUploadedPhoto();
 	app.api.setReply('POST /uploads', failConnection);
 	await app.user.press(getButton(/Add photos/));
-	await app.user.press(getButton('Choose from library'));
+	await app.user.press(getButton('Choose from my photos'));
 	const retryButton = await screen.findByRole('button', { name: 'Retry uploading Photo 1' });
 	expect(getButton('Post anonymously')).toBeDisabled();
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionSheet } from '../../components/ActionSheet';
 import { AttachmentTile } from '../../components/AttachmentTile';
 import { FieldError } from '../../components/FieldError';
 import { FieldGroup } from '../../components/FieldGroup';
 import { NavigationRow } from '../../components/NavigationRow';
+import { PhotoSourceSheet } from '../../components/PhotoSourceSheet';
 import type { PhotoAttachments } from '../../hooks/usePhotoAttachments';
 import { spacing } from '../../theme';
 import { MAX_PHOTO_COUNT } from './postDraft';
@@ -41,22 +41,11 @@ export function PostPhotosField({ photos }: { photos: PhotoAttachments }): React
 				)}
 			</FieldGroup>
 			<FieldError message={photos.errorMessage} />
-			<ActionSheet
+			<PhotoSourceSheet
 				isOpen={isSheetOpen}
 				title={t('photos.add')}
 				onClose={() => setIsSheetOpen(false)}
-				actions={[
-					{
-						label: t('photos.choose'),
-						icon: 'image-outline',
-						onPress: () => photos.addPhotos('library'),
-					},
-					{
-						label: t('photos.take'),
-						icon: 'camera-outline',
-						onPress: () => photos.addPhotos('camera'),
-					},
-				]}
+				onSelect={photos.addPhotos}
 			/>
 		</>
 	);

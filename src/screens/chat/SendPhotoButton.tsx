@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { PhotoSourceSheet } from '../../components/PhotoSourceSheet';
 import { Sheet } from '../../components/Sheet';
 import { usePickPhotos } from '../../hooks/usePickPhotos';
 import type { Photo, PhotoSource } from '../../services/photos';
@@ -48,22 +48,11 @@ export function SendPhotoButton({ recipientNickname, onSend }: SendPhotoButtonPr
 				onPress={() => setOpenSheet('source')}
 				style={styles.button}
 			/>
-			<ActionSheet
+			<PhotoSourceSheet
 				isOpen={openSheet === 'source'}
 				title={t('composer.addPhoto')}
 				onClose={closeSheet}
-				actions={[
-					{
-						label: t('composer.choosePhoto'),
-						icon: 'image-outline',
-						onPress: () => pickPhoto('library'),
-					},
-					{
-						label: t('composer.takePhoto'),
-						icon: 'camera-outline',
-						onPress: () => pickPhoto('camera'),
-					},
-				]}
+				onSelect={pickPhoto}
 			/>
 			<Sheet
 				isOpen={openSheet === 'preview'}

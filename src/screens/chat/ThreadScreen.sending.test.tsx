@@ -23,7 +23,7 @@ async function renderEmptyThread() {
 		},
 		async sendPhoto() {
 			await pressButton('Add a photo');
-			await pressButton('Choose from your photos');
+			await pressButton('Choose from my photos');
 			await pressButton('Send photo');
 		},
 	};

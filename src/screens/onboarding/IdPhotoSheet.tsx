@@ -37,7 +37,7 @@ export function IdPhotoSheet({
 	onSubmitted,
 	onClose,
 }: IdPhotoSheetProps): ReactElement {
-	const { t } = useTranslation(['onboarding', 'common']);
+	const { t } = useTranslation(['onboarding', 'common', 'photos']);
 	const { colors } = useAppTheme();
 	const getErrorMessage = useErrorMessage();
 	const pickPhotos = usePickPhotos();
@@ -74,11 +74,15 @@ export function IdPhotoSheet({
 		</>
 	) : (
 		<>
-			<Button icon="camera-outline" label={t('takePhoto')} onPress={() => pickPhoto('camera')} />
+			<Button
+				icon="camera-outline"
+				label={t('photos:takePhoto')}
+				onPress={() => pickPhoto('camera')}
+			/>
 			<Button
 				variant="secondary"
 				icon="image-outline"
-				label={t('choosePhoto')}
+				label={t('photos:choosePhoto')}
 				onPress={() => pickPhoto('library')}
 			/>
 		</>

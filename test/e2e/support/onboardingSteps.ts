@@ -39,7 +39,7 @@ export async function openIdPhotoSheet(phone: Phone) {
 }
 
 export async function pickFromLibrary(phone: Phone, photo: SamplePhoto) {
-	const libraryButton = phone.page.getByRole('button', { name: phone.t('onboarding:choosePhoto') });
+	const libraryButton = phone.page.getByRole('button', { name: phone.t('photos:choosePhoto') });
 	await phone.pickPhotos(libraryButton, [getSamplePhotoPath(photo)]);
 }
 
