@@ -1,3 +1,5 @@
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
+import { accountKeys, type Me } from './api/account';
 import { createApiClient, readData } from './api/client';
 import { createQueryClient } from './api/queryClient';
 import { TokenManager } from './api/TokenManager';
@@ -31,12 +33,13 @@ export async function startRuntime(services: Services, { apiUrl }: AppConfig): P
 			void store.dispatch(clearSession());
 		},
 	});
+	const queryClient = createQueryClient();
 	const dependencies: ThunkDependencies = {
 		services,
 		tokenManager,
 		api: createApiClient({ apiUrl, fetch, tokenManager }),
 		...createUploadClient(apiUrl, services, tokenManager),
-		queryClient: createQueryClient(),
+		queryClient,
 	};
 	const store = createAppStore(dependencies);
 	const realtime = new RealtimeClient({ apiUrl, openSocket, tokenManager });
@@ -44,7 +47,17 @@ export async function startRuntime(services: Services, { apiUrl }: AppConfig): P
 	await migrateDatabase(database);
 	const initialPreferences = await loadPreferences(database);
 	await store.dispatch(restoreSession());
-	persistQueryCache(database, dependencies.queryClient, () => selectIsSignedIn(store.getState()));
+	persistQueryCache(
+		database,
+		queryClient,
+		(query) => selectIsSignedIn(store.getState()) && !isModeratorContent(queryClient, query),
+	);
 
 	return { ...dependencies, store, realtime, initialPreferences };
+}
+
+/** A moderator's Board includes hidden items, so the device stores only the account itself. */
+function isModeratorContent(queryClient: QueryClient, query: Query): boolean {
+	const me = queryClient.getQueryData<Me>(accountKeys.me);
+	return me?.role === 'moderator' && !matchQuery({ queryKey: accountKeys.me, exact: true }, query);
 }

@@ -1,6 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
+import { buildModerator } from '../../test/factories/account';
 import { buildPage } from '../../test/factories/pagination';
 import { createTestDevice } from '../../test/testDevice';
+import { accountKeys } from '../api/account';
 import { ApiError, ConnectionError } from '../api/errors';
 import { getItems } from '../api/pagination';
 import { MEMORY_ONLY } from '../api/queryClient';
@@ -8,8 +10,8 @@ import { MAX_CACHE_AGE_MS, MAX_CACHED_QUERY_COUNT } from './queryCache';
 
 const queryKey = ['posts', { category: 'exam' }];
 
-async function createCache() {
-	const { runtime, services, restartRuntime } = await createTestDevice();
+async function createCache(options = {}) {
+	const { runtime, services, restartRuntime } = await createTestDevice(options);
 	return {
 		database: services.database,
 		queryClient: runtime.queryClient,
@@ -62,6 +64,15 @@ test('a MEMORY_ONLY query is not stored', async () => {
 	await queryClient.fetchQuery({ ...MEMORY_ONLY, queryKey, queryFn: () => 'reported text' });
 
 	expect((await restoreQueryClient()).getQueryData(queryKey)).toBeUndefined();
+});
+
+test('only the account is stored for a moderator', async () => {
+	const { queryClient, restoreQueryClient } = await createCache({ me: buildModerator() });
+
+	queryClient.setQueryData(queryKey, 'hidden post');
+
+	const restoredQueries = (await restoreQueryClient()).getQueryCache().getAll();
+	expect(restoredQueries.map((query) => query.queryKey)).toEqual([accountKeys.me]);
 });
 
 test('only the first three pages of a list are stored', async () => {

@@ -44,17 +44,17 @@ export async function restoreQueryCache(
 }
 
 /**
- * Mirrors each query to its own row while `isEnabled` returns true. React Query's persisters do not
+ * Mirrors each query that `shouldPersist` accepts to its own row. React Query's persisters do not
  * fit: one rewrites the whole cache on every change, and the other misses `setQueryData`.
  */
 export function persistQueryCache(
 	database: Database,
 	queryClient: QueryClient,
-	isEnabled: () => boolean,
+	shouldPersist: (query: Query) => boolean,
 ): Unsubscribe {
 	return queryClient.getQueryCache().subscribe((event) => {
 		const query: Query = event.query;
-		if (!isEnabled() || query.meta?.persistence === 'none') {
+		if (!shouldPersist(query) || query.meta?.persistence === 'none') {
 			return;
 		}
 		const action = event.type === 'updated' ? event.action : undefined;
