@@ -6,15 +6,17 @@ import { IconLabel } from '../../components/IconLabel';
 import { PressableScale } from '../../components/PressableScale';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { radii, spacing, tones, useAppTheme } from '../../theme';
 import { categoryTones } from './categories';
 
-/** With more than two dates, part of the third shows that the row scrolls. */
-const MAX_VISIBLE_TILE_COUNT = 2.1;
+/** The fraction leaves part of the next tile in view, which shows that the row scrolls. */
+const MAX_VISIBLE_TILE_COUNTS = { small: 1.7, regular: 2.1 };
 
 export function UpcomingDates({ dates }: { dates: UpcomingDate[] }): ReactElement {
 	const { width, fontScale } = useWindowDimensions();
-	const visibleTileCount = Math.min(dates.length, Math.max(1, MAX_VISIBLE_TILE_COUNT / fontScale));
+	const maxTileCount = MAX_VISIBLE_TILE_COUNTS[useIsSmallScreen() ? 'small' : 'regular'];
+	const visibleTileCount = Math.min(dates.length, Math.max(1, maxTileCount / fontScale));
 	const tileWidth = (width - 2 * spacing.lg + spacing.sm) / visibleTileCount - spacing.sm;
 
 	return (
@@ -48,7 +50,7 @@ function UpcomingDateTile({ date, width }: { date: UpcomingDate; width: number }
 				variant="smallStrong"
 				color={text}
 			/>
-			<AppText variant="small" numberOfLines={1}>
+			<AppText variant="small" numberOfLines={2}>
 				{date.title}
 			</AppText>
 		</PressableScale>
