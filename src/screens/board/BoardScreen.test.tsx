@@ -62,6 +62,16 @@ test('a feed that failed to load can be retried', async () => {
 	expect(await screen.findByText(post.title)).toBeOnTheScreen();
 });
 
+test('pressing the Board tab loads new posts', async () => {
+	const { api, user } = await renderApp({ api: createBoardApi(post), tab: 'BoardTab' });
+	await screen.findByText(post.title);
+	api.setReply('GET /posts', buildPage([buildPost({ title: 'Fire drill at noon' }), post]));
+
+	await user.press(screen.getByLabelText(/^Board/));
+
+	expect(await screen.findByText('Fire drill at noon')).toBeOnTheScreen();
+});
+
 test('a listed post opens offline', async () => {
 	const { user, setOnline } = await renderApp({ api: createBoardApi(post), tab: 'BoardTab' });
 	const card = await screen.findByText(post.title);

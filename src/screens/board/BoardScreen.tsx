@@ -13,6 +13,7 @@ import { FilterBar } from './FilterBar';
 import { PostCard } from './PostCard';
 import { UpcomingDates } from './UpcomingDates';
 import { useBoardPermissions } from './useBoardPermissions';
+import { useTabPress } from './useTabPress';
 
 const emptyIllustrations: Record<PostFilter, { emoji: string; color: CardColor }> = {
 	all: { emoji: '📌', color: 'blue' },
@@ -28,6 +29,12 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>): ReactElement 
 	const [filter, setFilter] = useState<PostFilter>('all');
 	const postsQuery = usePosts(filter);
 	const upcomingDatesQuery = useUpcomingDates();
+
+	// A refetch on focus would shift the feed under a student who returns from a post.
+	useTabPress(() => {
+		void postsQuery.refetch({ cancelRefetch: false });
+		void upcomingDatesQuery.refetch({ cancelRefetch: false });
+	});
 
 	const upcomingDates = (upcomingDatesQuery.data ?? []).filter(
 		({ category }) => filter === 'all' || filter === category,
