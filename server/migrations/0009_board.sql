@@ -85,6 +85,7 @@ create type visible_post as (
     photo_ids uuid[],
     event_date date,
     hidden boolean,
+    is_removed boolean,
     like_count integer,
     comment_count integer,
     created_at timestamptz,
@@ -103,6 +104,7 @@ create type visible_comment as (
     has_author_label boolean,
     pseudonym_number integer,
     hidden boolean,
+    is_removed boolean,
     created_at timestamptz,
     is_author boolean,
     author_id uuid,
@@ -110,8 +112,14 @@ create type visible_comment as (
     author_avatar_id uuid
 );
 
--- The view `reported_items` is created by a later migration.
+-- `report_cases` and `reported_items` are created by a later migration.
 set check_function_bodies = off;
+
+-- A hidden item without an open case is hidden by a moderator's decision.
+create function has_open_case(item_id uuid)
+returns boolean language sql stable as $$
+    select exists (select from report_cases where target_id = item_id and state = 'open')
+$$;
 
 -- The visibility rules of a post or comment. Returns no row if the viewer may not see the item, a row
 -- of nulls for an anonymous item, and the author's profile for a named one. For an anonymous item it
@@ -142,8 +150,9 @@ reset check_function_bodies;
 -- PostgreSQL inlines this function and the next, so a caller's conditions use the indexes.
 create function find_visible_posts(viewer_id uuid)
 returns setof visible_post language sql stable as $$
-    select posts.id, category, title, body, photo_ids, event_date, hidden, like_count, comment_count,
-        created_at, edited_at,
+    select posts.id, category, title, body, photo_ids, event_date, hidden,
+        hidden and not has_open_case(posts.id),
+        like_count, comment_count, created_at, edited_at,
         -- With `exists`, the planner would hash every like of the viewer.
         like_count > 0
             and (select true from post_likes where post_id = posts.id and user_id = viewer_id) is true,
@@ -157,6 +166,7 @@ $$;
 create function find_visible_comments(viewer_id uuid)
 returns setof visible_comment language sql stable as $$
     select comments.id, post_id, text, has_author_label, pseudonym_number, hidden,
+        hidden and not has_open_case(comments.id),
         comments.created_at,
         author_id is not null and author_id = viewer_id,
         byline.*

@@ -16,6 +16,7 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
 		author: null,
 		isAuthor: false,
 		hidden: false,
+		isRemoved: false,
 		isLiked: false,
 		likeCount: 0,
 		commentCount: 0,
@@ -36,6 +37,7 @@ export function buildComment(overrides: Partial<Comment> = {}): Comment {
 		hasAuthorLabel: false,
 		isAuthor: false,
 		hidden: false,
+		isRemoved: false,
 		createdAt: new Date().toISOString(),
 		...overrides,
 	};

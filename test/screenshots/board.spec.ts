@@ -1,5 +1,6 @@
 import { createComment, createPost } from '../../dev/seed/board';
 import { getSamplePhotoPath } from '../../dev/seed/photos';
+import { createCase } from '../../dev/seed/reports';
 import type { Phone } from '../e2e/support/phone';
 import { captureScreen, test } from './support/fixtures';
 
@@ -125,6 +126,13 @@ test('longest hidden text', async ({ openApp, seed, database }) => {
 		hidden: true,
 		age: { minutes: 25 },
 	});
+	await createCase(database, {
+		targetType: 'post',
+		target: post,
+		author,
+		reports: [[seed.students.jun, 'about_me']],
+		age: { minutes: 5 },
+	});
 	await createComment(database, post, author, {
 		text: 'Sunscreen too! '.repeat(33),
 		hasAuthorLabel: true,
@@ -136,7 +144,7 @@ test('longest hidden text', async ({ openApp, seed, database }) => {
 	await phone.getByText(/^Bring a water bottle/).click();
 	await captureScreen(phone, 'longest hidden post');
 	await phone.getByText(phone.t('board:comment.authorLabel')).scrollIntoViewIfNeeded();
-	await captureScreen(phone, 'longest hidden comment');
+	await captureScreen(phone, 'longest removed comment');
 });
 
 test('suspended', async ({ openApp, seed }) => {
@@ -145,6 +153,10 @@ test('suspended', async ({ openApp, seed }) => {
 	await captureScreen(phone);
 	await phone.getByText(/^Sequences are in/).click();
 	await captureScreen(phone, 'suspended post');
+	await phone.tapButton(phone.t('back'));
+	await selectOption(phone, phone.t('board:filters.mine'));
+	await phone.getByText(phone.t('board:removed')).click();
+	await captureScreen(phone, 'suspended removed post');
 });
 
 test('moderator', async ({ openApp, seed }) => {

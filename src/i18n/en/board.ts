@@ -2,6 +2,7 @@ export const board = {
 	write: 'Write',
 	writePost: 'Write a post',
 	hidden: 'Hidden until reviewed',
+	removed: 'Removed by a moderator',
 	photo: 'Photo {{position}}',
 	filters: {
 		all: 'All',

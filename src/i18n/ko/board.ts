@@ -2,6 +2,7 @@ export const board = {
 	write: '글쓰기',
 	writePost: '글 쓰러 가기',
 	hidden: '검토 전까지 숨김',
+	removed: '운영자가 삭제함',
 	photo: '사진 {{position}}',
 	filters: {
 		all: '전체',
@@ -46,7 +47,7 @@ export const board = {
 		editedTime: '{{time}} · 수정됨',
 		like_other: '좋아요 {{count}}개',
 		commentCount_other: '댓글 {{count}}개',
-		hiddenMessage: '이 글은 글쓴이와 학교 관리자만 볼 수 있어요.',
+		hiddenMessage: '이 글은 글쓴이와 학교 운영자만 볼 수 있어요.',
 		unavailableTitle: '볼 수 없는 글이에요',
 		unavailableMessage: '삭제되었거나 숨겨진 글일 수 있어요.',
 		options: '게시글 메뉴',
@@ -95,7 +96,7 @@ export const board = {
 	},
 	identity: {
 		title: '작성자 표시',
-		anonymousMessage: '관리자에게도 이름이 안 보여요.',
+		anonymousMessage: '운영자에게도 이름이 안 보여요.',
 		namedMessage: '우리 학교에 내 닉네임이 보여요.',
 		anonymousDisabled: '우리 학교에서는 쓸 수 없어요.',
 		staysAnonymous: '수정해도 계속 익명으로 보여요.',

@@ -7,7 +7,7 @@ import { Tag } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import { AuthorAvatar } from './AuthorAvatar';
-import { HiddenTag } from './HiddenTag';
+import { HiddenTag } from './HiddenStatus';
 import { ItemMenu } from './ItemMenu';
 
 export function CommentRow({ comment }: { comment: Comment }): ReactElement {
@@ -32,7 +32,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactElement {
 					</AppText>
 				</View>
 				<AppText color={comment.hidden ? 'supportingText' : 'text'}>{comment.text}</AppText>
-				{comment.hidden && <HiddenTag />}
+				{comment.hidden && <HiddenTag isRemoved={comment.isRemoved} />}
 			</View>
 			<View style={styles.menu}>
 				<ItemMenu itemType="comment" item={comment} onDelete={() => deleteComment.mutateAsync()} />

@@ -48,3 +48,25 @@ test('a suspended student can delete an own post but not edit it', async () => {
 	expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
 	expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
+
+test('the menu of a named post blocks its author', async () => {
+	const author = { id: 'student-1', nickname: 'Jun', avatarUrl: null };
+	const { api, user } = await renderInApp(<PostCard post={buildPost({ author })} />);
+	api.setReply('PUT /blocks/{id}', undefined);
+
+	await user.press(await screen.findByRole('button', { name: 'Post options' }));
+	await user.press(screen.getByRole('button', { name: 'Block Jun' }));
+	await user.press(await screen.findByRole('button', { name: 'Block' }));
+
+	await screen.findByText('Blocked Jun');
+	expect(api.getRequests('PUT /blocks/{id}')).toMatchObject([{ params: { id: author.id } }]);
+});
+
+test('the menu of an anonymous post offers no block', async () => {
+	const { user } = await renderInApp(<PostCard post={buildPost()} />);
+
+	await user.press(await screen.findByRole('button', { name: 'Post options' }));
+
+	expect(screen.getByRole('button', { name: 'Report' })).toBeOnTheScreen();
+	expect(screen.queryByText(/Block/)).toBeNull();
+});

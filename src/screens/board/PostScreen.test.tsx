@@ -13,6 +13,7 @@ import { createErrorResponse, failConnection, neverRespond } from '../../../test
 import { renderApp } from '../../../test/renderApp';
 
 const CREATE_COMMENT = 'POST /posts/{id}/comments';
+const removedPost = buildPost({ isAuthor: true, hidden: true, isRemoved: true });
 const nicknameOnlyStudent = buildMe({ school: buildSchool({ allowsAnonymousPosts: false }) });
 
 async function openPost({ post = buildPost(), comments = [], me = buildMe() } = {}) {
@@ -214,6 +215,24 @@ test('a hidden post tells its author so', async () => {
 	await openPost({ post: buildPost({ isAuthor: true, hidden: true }) });
 
 	expect(within(screen.getByRole('status')).getByText('Hidden until reviewed')).toBeOnTheScreen();
+});
+
+test('a removed post tells its author that the review is over', async () => {
+	await openPost({ post: removedPost });
+
+	expect(within(screen.getByRole('status')).getByText('Removed by a moderator')).toBeOnTheScreen();
+});
+
+test('a removed post has no comment composer', async () => {
+	await openPost({ post: removedPost });
+
+	expect(screen.queryByLabelText('Comment')).toBeNull();
+});
+
+test('a removed comment is labelled as removed', async () => {
+	await openPost({ comments: [buildComment({ isAuthor: true, hidden: true, isRemoved: true })] });
+
+	expect(screen.getByText('Removed by a moderator')).toBeOnTheScreen();
 });
 
 test.each([

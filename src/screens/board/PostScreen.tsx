@@ -5,7 +5,6 @@ import { type Comment, useComments } from '../../api/comments';
 import { getItems } from '../../api/pagination';
 import { usePost } from '../../api/posts';
 import { FieldGroup } from '../../components/FieldGroup';
-import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -15,6 +14,7 @@ import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
+import { HiddenPostNotice } from './HiddenStatus';
 import { PostDetails } from './PostDetails';
 import { PostFallback } from './PostFallback';
 import { PostMenu } from './PostMenu';
@@ -49,11 +49,12 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
 	if (!post) {
 		return <PostFallback title={t('post.title')} query={postQuery} />;
 	}
+	const canComment = canWrite && !post.isRemoved;
 	return (
 		<Screen
 			title={t('post.title')}
 			headerActions={<PostMenu post={post} onDeleted={navigation.goBack} />}
-			footer={canWrite && <CommentComposer postId={postId} onSent={revealComment} />}
+			footer={canComment && <CommentComposer postId={postId} onSent={revealComment} />}
 		>
 			<PagedList
 				ref={listRef}
@@ -64,14 +65,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
 				onRefresh={postQuery.refetch}
 				header={
 					<>
-						{post.hidden && (
-							<Notice
-								tone="warning"
-								icon="eye-off-outline"
-								title={t('hidden')}
-								message={t('post.hiddenMessage')}
-							/>
-						)}
+						{post.hidden && <HiddenPostNotice isRemoved={post.isRemoved} />}
 						<PostDetails post={post} />
 						<SectionHeader title={t('comment.sectionTitle')} />
 					</>
@@ -82,7 +76,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
 						<Row
 							icon="comment-text-outline"
 							title={t('comment.empty')}
-							subtitle={canWrite ? t('comment.emptyMessage') : undefined}
+							subtitle={canComment ? t('comment.emptyMessage') : undefined}
 						/>
 					</FieldGroup>
 				}

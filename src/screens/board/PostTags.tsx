@@ -6,7 +6,7 @@ import { Tag } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import { categoryTones } from './categories';
-import { HiddenTag } from './HiddenTag';
+import { HiddenTag } from './HiddenStatus';
 
 /** The category of a post and its date. */
 export function PostTags({ post }: { post: Post }): ReactElement {
@@ -19,7 +19,7 @@ export function PostTags({ post }: { post: Post }): ReactElement {
 			{!!post.eventDate && (
 				<Tag label={formatDate(post.eventDate)} tone="neutral" icon="calendar-blank-outline" />
 			)}
-			{post.hidden && <HiddenTag />}
+			{post.hidden && <HiddenTag isRemoved={post.isRemoved} />}
 		</View>
 	);
 }

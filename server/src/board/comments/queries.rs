@@ -17,6 +17,7 @@ pub struct VisibleComment {
     pub has_author_label: bool,
     pub pseudonym_number: Option<i32>,
     pub hidden: bool,
+    pub is_removed: bool,
     pub created_at: DateTime<Utc>,
     pub is_author: bool,
     pub author_id: Option<Uuid>,

@@ -25,6 +25,8 @@ pub struct Comment {
     is_author: bool,
     /// Only the author and moderators receive a hidden comment.
     hidden: bool,
+    /// The comment is hidden by a moderator's decision, so no review is pending.
+    is_removed: bool,
     created_at: DateTime<Utc>,
 }
 
@@ -42,6 +44,7 @@ impl Comment {
             has_author_label: comment.has_author_label,
             is_author: comment.is_author,
             hidden: comment.hidden,
+            is_removed: comment.is_removed,
             created_at: comment.created_at,
         }
     }

@@ -18,6 +18,7 @@ pub struct VisiblePost {
     pub photo_ids: Vec<Uuid>,
     pub event_date: Option<NaiveDate>,
     pub hidden: bool,
+    pub is_removed: bool,
     pub like_count: i32,
     pub comment_count: i32,
     pub created_at: DateTime<Utc>,

@@ -36,6 +36,8 @@ pub struct Post {
     is_author: bool,
     /// Only the author and moderators receive a hidden post.
     hidden: bool,
+    /// The post is hidden by a moderator's decision, so no review is pending.
+    is_removed: bool,
     is_liked: bool,
     like_count: i32,
     /// The comments that are not hidden, including those that the caller's blocks and reports omit.
@@ -61,6 +63,7 @@ impl Post {
             }),
             is_author: post.is_author,
             hidden: post.hidden,
+            is_removed: post.is_removed,
             is_liked: post.is_liked,
             like_count: post.like_count,
             comment_count: post.comment_count,

@@ -24,7 +24,8 @@ async fn named_post_shows_its_trimmed_content_and_its_author(pool: PgPool) {
         "id": post["id"], "category": "exam", "title": "Math midterm", "body": "Chapter 3",
         "photos": [], "eventDate": "2027-03-10",
         "author": { "id": author.id, "nickname": "Minseo", "avatarUrl": null },
-        "isAuthor": false, "hidden": false, "isLiked": false, "likeCount": 0, "commentCount": 0,
+        "isAuthor": false, "hidden": false, "isRemoved": false,
+        "isLiked": false, "likeCount": 0, "commentCount": 0,
         "createdAt": app.state.clock.now(), "editedAt": null,
     });
     assert_eq!(reader.get_json(&get_post_path(&post)).await, expected_post);

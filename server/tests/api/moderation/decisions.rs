@@ -3,6 +3,7 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
+    board::helpers::{list_comment_field, list_field},
     reports::helpers::{CONTENT_TYPES, ModeratedSchool, is_post_visible},
     support::{MIGRATOR, ResponseExt},
 };
@@ -29,6 +30,31 @@ async fn hide_applies_to_each_content_type(pool: PgPool) {
         assert!(school.is_hidden(target).await, "{target_type}");
     }
     assert_eq!(school.list_cases().await, json!([]));
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn hidden_post_is_marked_removed_only_after_the_decision(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    let post = school.create_target("post").await;
+    school.add_reports(post, 3).await;
+    let list_flags = || list_field(&school.author, "/posts/mine", "isRemoved");
+    assert_eq!(list_flags().await, json!([false]));
+
+    decide_case(&school.moderator, school.get_case_id(post).await, "hide").await;
+
+    assert_eq!(list_flags().await, json!([true]));
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn comment_hidden_by_a_moderator_is_marked_removed(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    let case_id = school.create_case("comment").await;
+
+    decide_case(&school.moderator, case_id, "hide").await;
+
+    let post = &school.author.get_json("/posts").await["items"][0];
+    let flags = list_comment_field(&school.author, post, "isRemoved").await;
+    assert_eq!(flags, json!([true]));
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
