@@ -1,11 +1,6 @@
 import { createAnswer, createAsk } from '../../dev/seed/asks';
+import { openOwnAsk } from './support/askSteps';
 import { expect, test } from './support/fixtures';
-
-async function openOwnAsk(phone, ask) {
-	await phone.openTab('ask');
-	await phone.page.getByRole('tab', { name: 'My Asks' }).click();
-	await phone.getByText(ask.text).click();
-}
 
 async function createAnsweredAsk(database, owner) {
 	const ask = await createAsk(database, owner);

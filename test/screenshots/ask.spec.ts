@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAnswer, createAsk } from '../../dev/seed/asks';
+import { openOwnAsks } from '../e2e/support/askSteps';
 import { captureScreen, test } from './support/fixtures';
 
 const LONGEST_QUESTION = '졸업하기 전에 우리 반 친구들이랑 꼭 해 보면 좋을 일을 알려 줘! '
@@ -8,11 +9,6 @@ const LONGEST_QUESTION = '졸업하기 전에 우리 반 친구들이랑 꼭 해
 const LONGEST_ANSWER = 'You always make room for one more at the lunch table. '
 	.repeat(6)
 	.slice(0, 300);
-
-async function openOwnAsks(phone) {
-	await phone.openTab('ask');
-	await phone.page.getByRole('tab', { name: phone.t('ask:own.title') }).click();
-}
 
 async function openNewestOwnAsk(phone) {
 	await openOwnAsks(phone);
@@ -50,6 +46,8 @@ for (const state of ['loading', 'error']) {
 		await captureScreen(phone, `feed ${state}`);
 		await openNewestOwnAsk(phone);
 		await captureScreen(phone, `answers ${state}`);
+		await phone.openLink(`/links/ask/${randomUUID()}`);
+		await captureScreen(phone, `answer form ${state}`);
 	});
 }
 
@@ -185,4 +183,15 @@ test('muted, empty', async ({ openApp, seed }) => {
 	await captureScreen(phone, 'muted words empty');
 	await phone.page.getByRole('tab', { name: phone.t('safety:muted.senders.title') }).click();
 	await captureScreen(phone, 'muted senders empty');
+});
+
+test('muted, not loaded', async ({ openApp, seed }) => {
+	const phone = await openApp(seed.students.yuna, {
+		forcedStates: { '/mutes/words': 'loading', '/mutes/senders': 'error' },
+	});
+	await openNewestOwnAsk(phone);
+	await openMutedScreen(phone);
+	await captureScreen(phone, 'muted words loading');
+	await phone.page.getByRole('tab', { name: phone.t('safety:muted.senders.title') }).click();
+	await captureScreen(phone, 'muted senders error');
 });

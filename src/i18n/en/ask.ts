@@ -5,6 +5,7 @@ export const ask = {
 		answerLabel: 'Write an answer to {{nickname}}',
 		answered: 'You answered',
 		answeredLabel: 'You answered {{nickname}}',
+		options: 'Ask options',
 		emptyTitle: 'No Asks from friends yet',
 		emptyMessage: 'When a friend has a question, it shows up here. Why not go first?',
 	},
@@ -80,7 +81,7 @@ export const ask = {
 			description: 'They won’t be told',
 			title: 'Mute this sender?',
 			message:
-				'This answer goes for good, and you won’t get their next answers to your Asks for all friends. They can still answer if you choose them for an Ask.',
+				'You won’t get their answers to your Asks for all friends, only to Asks you choose them for.\n\nThis answer goes for good. If you want to report it, do that first.',
 			confirm: 'Mute',
 			done: 'Sender muted',
 		},
@@ -88,7 +89,8 @@ export const ask = {
 			action: 'Remove this answer',
 			description: 'Muting works only on Asks for all friends',
 			title: 'Remove this answer?',
-			message: 'You can’t bring it back. The sender won’t be told.',
+			message:
+				'It goes for good, and the sender won’t be told. If you want to report it, do that first.',
 			confirm: 'Remove',
 			done: 'Answer removed',
 		},

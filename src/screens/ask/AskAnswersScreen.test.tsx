@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildAnswer, buildOwnAsk } from '../../../test/factories/asks';
 import { buildPage } from '../../../test/factories/pagination';
 import { createErrorResponse, failConnection, FakeApi } from '../../../test/fakeApi';
@@ -15,7 +16,7 @@ async function renderAnswer({ audience = 'all', ...overrides } = {}) {
 		.setReply('POST /asks/{id}/answers/read', undefined);
 	const app = await renderApp({ api, route: { name: 'AskAnswers', params: { askId: ask.id } } });
 	await screen.findByText(answer.text);
-	return { ...app, answer };
+	return { ...app, ask, answer };
 }
 
 async function confirmAnswerAction(user, actionLabel, confirmLabel) {
@@ -102,4 +103,13 @@ test('a failed mute shows an error and keeps the answer', async () => {
 
 	expect(await screen.findByRole('alert')).toBeOnTheScreen();
 	expect(screen.getByText(answer.text)).toBeOnTheScreen();
+});
+
+test('a pull to refresh updates the answer count', async () => {
+	const { api, ask } = await renderAnswer();
+	api.setReply('GET /asks/{id}', { viewer: 'owner', ask: { ...ask, answerCount: 2 } });
+
+	fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+	expect(await screen.findByText('2 answers')).toBeOnTheScreen();
 });

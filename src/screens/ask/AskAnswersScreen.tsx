@@ -62,12 +62,18 @@ export function AskAnswersScreen({ route, navigation }: ScreenProps<'AskAnswers'
 				)
 			}
 		>
-			<AnswerList ask={detail.ask} query={answersQuery} />
+			<AnswerList ask={detail.ask} query={answersQuery} onRefresh={askQuery.refetch} />
 		</Screen>
 	);
 }
 
-function AnswerList({ ask, query }: { ask: OwnAsk; query: PagedQuery<Answer> }): ReactElement {
+interface AnswerListProps {
+	ask: OwnAsk;
+	query: PagedQuery<Answer>;
+	onRefresh(): unknown;
+}
+
+function AnswerList({ ask, query, onRefresh }: AnswerListProps): ReactElement {
 	const { t } = useTranslation('ask');
 	const [refusedPrice, setRefusedPrice] = useState<number | null>(null);
 	useMarkShownAnswersRead(ask.id, getItems(query.data));
@@ -76,6 +82,7 @@ function AnswerList({ ask, query }: { ask: OwnAsk; query: PagedQuery<Answer> }):
 		<>
 			<PagedList
 				query={query}
+				onRefresh={onRefresh}
 				getItemKey={({ id }) => id}
 				renderItem={(answer) => (
 					<AnswerCard

@@ -11,11 +11,12 @@ interface AskCardProps {
 	ask: FriendAsk | OwnAsk;
 	/** Drawn above the question, beside its time. */
 	caption: ReactNode;
+	menu?: ReactNode;
 	onPress?(): void;
 	children?: ReactNode;
 }
 
-export function AskCard({ ask, caption, onPress, children }: AskCardProps): ReactElement {
+export function AskCard({ ask, caption, menu, onPress, children }: AskCardProps): ReactElement {
 	const { formatRelativeTime } = useFormatters();
 
 	return (
@@ -25,6 +26,7 @@ export function AskCard({ ask, caption, onPress, children }: AskCardProps): Reac
 				<AppText variant="small" color="onPrimary">
 					{formatRelativeTime(ask.createdAt)}
 				</AppText>
+				{menu}
 			</View>
 			<QuestionText text={ask.text} />
 			{children}

@@ -29,6 +29,15 @@ test('a suspended student is offered no new Ask', async () => {
 	expect(screen.queryByRole('button', { name: 'New Ask' })).toBeNull();
 });
 
+test('an Ask in the feed can be reported without opening it', async () => {
+	const { user } = await renderAskTab({ friendAsks: [buildFriendAsk()] });
+
+	await user.press(await screen.findByRole('button', { name: 'Ask options' }));
+	await user.press(screen.getByRole('button', { name: 'Report' }));
+
+	expect(await screen.findByText('Report this Ask')).toBeOnTheScreen();
+});
+
 test('My Asks shows the answer count and the unread count', async () => {
 	const { user } = await renderAskTab({
 		ownAsks: [buildOwnAsk({ answerCount: 4, unreadAnswerCount: 2 })],

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme';
 import { AskCard } from './AskCard';
+import { FriendAskMenu } from './FriendAskMenu';
 
 export function FriendAskCard({ ask }: { ask: FriendAsk }): ReactElement {
 	const { t } = useTranslation('ask', { keyPrefix: 'feed' });
@@ -25,7 +26,11 @@ export function FriendAskCard({ ask }: { ask: FriendAsk }): ReactElement {
 	);
 
 	return (
-		<AskCard ask={ask} caption={owner}>
+		<AskCard
+			ask={ask}
+			caption={owner}
+			menu={<FriendAskMenu key={ask.id} ask={ask} color="onPrimary" style={styles.menu} />}
+		>
 			<Button
 				label={t(isAnswered ? 'answered' : 'answer')}
 				aria-label={t(isAnswered ? 'answeredLabel' : 'answerLabel', { nickname })}
@@ -41,4 +46,6 @@ export function FriendAskCard({ ask }: { ask: FriendAsk }): ReactElement {
 const styles = StyleSheet.create({
 	owner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 	nickname: { flexShrink: 1 },
+	// Aligns the icon, not its touch target, with the card's padding.
+	menu: { marginVertical: -spacing.sm, marginLeft: -20, marginRight: -spacing.lg },
 });
