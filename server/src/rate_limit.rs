@@ -42,6 +42,18 @@ impl RateLimit {
         Ok(())
     }
 
+    /// Reverts one `count_request`, for a request that failed through no fault of the caller.
+    pub async fn refund_request(&self, state: &AppState, subject: impl Display) -> ApiResult<()> {
+        sqlx::query!(
+            "update rate_limits set request_count = request_count - 1
+             where key_hash = $1 and request_count > 0",
+            self.compute_key_hash(state, subject),
+        )
+        .execute(&state.pool)
+        .await?;
+        Ok(())
+    }
+
     pub async fn reset_count(&self, state: &AppState, subject: impl Display) -> ApiResult<()> {
         let key_hash = self.compute_key_hash(state, subject);
         sqlx::query!("delete from rate_limits where key_hash = $1", key_hash)

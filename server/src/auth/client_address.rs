@@ -1,4 +1,4 @@
-use std::net::{IpAddr, SocketAddr};
+use std::net::{IpAddr, Ipv6Addr, SocketAddr};
 
 use anyhow::Context;
 use axum::{
@@ -7,6 +7,8 @@ use axum::{
 };
 
 use crate::{error::ApiError, state::AppState};
+
+const IPV6_NETWORK_MASK: Ipv6Addr = Ipv6Addr::from_bits(u128::MAX << 64);
 
 /// The caller's IP address, for rate limits.
 pub struct ClientAddress(pub IpAddr);
@@ -21,7 +23,16 @@ impl FromRequestParts<AppState> for ClientAddress {
             .context("the router is served without ConnectInfo")?;
         let forwarded_address =
             find_forwarded_address(&parts.headers, state.config.trusted_proxy_count);
-        Ok(Self(forwarded_address.unwrap_or(peer_address.ip())))
+        let address = forwarded_address.unwrap_or(peer_address.ip());
+        Ok(Self(normalize_address(address)))
+    }
+}
+
+/// An IPv6 host can use any address of its /64 network, so the network counts as one caller.
+fn normalize_address(address: IpAddr) -> IpAddr {
+    match address.to_canonical() {
+        IpAddr::V6(address) => IpAddr::V6(address & IPV6_NETWORK_MASK),
+        address => address,
     }
 }
 
@@ -46,6 +57,20 @@ mod tests {
         let mut headers = HeaderMap::new();
         headers.insert("x-forwarded-for", "192.0.2.1, 192.0.2.2".parse().unwrap());
         headers
+    }
+
+    #[test]
+    fn ipv6_address_counts_as_its_network() {
+        let address = normalize_address("2001:db8:0:1:a:b:c:d".parse().unwrap());
+
+        assert_eq!(address.to_string(), "2001:db8:0:1::");
+    }
+
+    #[test]
+    fn ipv4_mapped_address_counts_as_its_ipv4_address() {
+        let address = normalize_address("::ffff:192.0.2.1".parse().unwrap());
+
+        assert_eq!(address.to_string(), "192.0.2.1");
     }
 
     #[test]

@@ -2,11 +2,14 @@ use lettre::Address;
 
 use crate::error::{ApiResult, ErrorCode};
 
+/// SMTP's limit. lettre measures a domain only after removing the characters that IDNA ignores.
+const MAX_ADDRESS_BYTES: usize = 254;
+
 /// Parses an address into the form that `users.email` holds: trimmed and in lower case.
 pub fn parse_email_address(input: &str) -> ApiResult<Address> {
-    input
-        .trim()
-        .to_lowercase()
-        .parse()
-        .map_err(|_| ErrorCode::InvalidEmail.with_field("email"))
+    let email = input.trim().to_lowercase();
+    match email.parse() {
+        Ok(address) if email.len() <= MAX_ADDRESS_BYTES => Ok(address),
+        _ => Err(ErrorCode::InvalidEmail.with_field("email")),
+    }
 }

@@ -58,22 +58,21 @@ pub async fn consume_code(state: &AppState, email: &str, code: &str) -> ApiResul
         return Err(ErrorCode::CodeExpired.with_field("code"));
     }
 
-    if !delete_code(state, email, code).await? {
+    if delete_code(state, email, code).await?.is_none() {
         return Err(ErrorCode::IncorrectCode.with_field("code"));
     }
     Ok(())
 }
 
-/// Returns whether `code` was the stored code of `email`.
-pub async fn delete_code(state: &AppState, email: &str, code: &str) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
-        "delete from email_codes where email = $1 and code_hash = $2",
+/// Returns the attempts spent on `code`, or `None` if it was not the stored code of `email`.
+pub async fn delete_code(state: &AppState, email: &str, code: &str) -> sqlx::Result<Option<i32>> {
+    sqlx::query_scalar!(
+        "delete from email_codes where email = $1 and code_hash = $2 returning attempt_count",
         email,
         hash_code(state, email, code),
     )
-    .execute(&state.pool)
-    .await?;
-    Ok(result.rows_affected() == 1)
+    .fetch_optional(&state.pool)
+    .await
 }
 
 pub async fn delete_expired_email_codes(state: &AppState) -> anyhow::Result<()> {

@@ -68,7 +68,10 @@ pub async fn start_email_sign_in(
         // An SMTP reply can quote the recipient.
         let reason = format!("{error:#}").replace(email, "<recipient>");
         tracing::error!(reason, "cannot send the sign-in email");
-        email_codes::delete_code(&state, email, &code).await?;
+        // Retries during an outage must not lock the student out, nor give anyone more guesses.
+        if email_codes::delete_code(&state, email, &code).await? == Some(0) {
+            CODES_PER_EMAIL.refund_request(&state, email).await?;
+        }
         return Err(ErrorCode::EmailUnavailable.into());
     }
 

@@ -2,8 +2,8 @@ use std::sync::Arc;
 
 use axum_test::TestResponse;
 use chrono::TimeDelta;
-use futures_util::future::join_all;
-use hallnote_server::auth::email_codes::delete_expired_email_codes;
+use futures_util::future::{BoxFuture, join_all};
+use hallnote_server::{auth::email_codes::delete_expired_email_codes, mail::Mailer};
 use lettre::transport::stub::AsyncStubTransport;
 use serde_json::json;
 use sqlx::PgPool;
@@ -11,6 +11,27 @@ use sqlx::PgPool;
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 const EMAIL: &str = "yuna@hallnote.test";
+
+/// Spends one attempt on the code that it was asked to send, then fails.
+struct GuessingMailer(PgPool);
+
+impl Mailer for GuessingMailer {
+    fn send_message(&self, _message: lettre::Message) -> BoxFuture<'_, anyhow::Result<()>> {
+        Box::pin(async {
+            sqlx::query("update email_codes set attempt_count = 1")
+                .execute(&self.0)
+                .await?;
+            anyhow::bail!("the relay refused the message")
+        })
+    }
+}
+
+async fn create_app_with_mailer(pool: PgPool, mailer: impl Mailer + 'static) -> TestApp {
+    TestApp::with_overrides(pool, |_, dependencies| {
+        dependencies.mailer = Arc::new(mailer)
+    })
+    .await
+}
 
 async fn start_sign_in(app: &TestApp, email: &str) -> TestResponse {
     app.server
@@ -166,16 +187,47 @@ async fn sixth_unused_code_is_rate_limited(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn smtp_failure_is_reported_and_leaves_no_code(pool: PgPool) {
-    let app = TestApp::with_overrides(pool, |_, dependencies| {
-        dependencies.mailer = Arc::new(AsyncStubTransport::new_error());
-    })
-    .await;
+    let app = create_app_with_mailer(pool, AsyncStubTransport::new_error()).await;
 
     start_sign_in(&app, EMAIL)
         .await
         .assert_error(503, "email_unavailable");
 
     assert_eq!(app.count_rows("email_codes").await, 0);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn smtp_failures_do_not_count_toward_the_limit(pool: PgPool) {
+    let app = create_app_with_mailer(pool, AsyncStubTransport::new_error()).await;
+    for _ in 0..5 {
+        start_sign_in(&app, EMAIL).await;
+    }
+
+    let response = start_sign_in(&app, EMAIL).await;
+
+    response.assert_error(503, "email_unavailable");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn undelivered_codes_that_were_guessed_at_count_toward_the_limit(pool: PgPool) {
+    let app = create_app_with_mailer(pool.clone(), GuessingMailer(pool)).await;
+    for _ in 0..5 {
+        start_sign_in(&app, EMAIL).await;
+    }
+
+    let response = start_sign_in(&app, EMAIL).await;
+
+    response.assert_error(429, "rate_limited");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn address_padded_with_invisible_characters_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let email = format!("yuna@hall{}note.test", "\u{ad}".repeat(200));
+
+    let response = start_sign_in(&app, &email).await;
+
+    response.assert_error(422, "invalid_email");
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
