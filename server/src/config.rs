@@ -13,6 +13,10 @@ pub struct Config {
     #[arg(long, env, default_value = "127.0.0.1:8080")]
     pub bind_address: SocketAddr,
 
+    /// Address of a private listener for Prometheus; without it no metrics are recorded
+    #[arg(long, env)]
+    pub metrics_bind_address: Option<SocketAddr>,
+
     /// URL at which phones reach this server
     #[arg(long, env)]
     pub public_url: Url,

@@ -53,8 +53,7 @@ impl<S: Send + Sync, T: DeserializeOwned> FromRequest<S> for JsonOrMultipart<T> 
     type Rejection = ApiError;
 
     async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
-        let content_type = request.headers().get(CONTENT_TYPE);
-        if content_type.is_some_and(|value| value.as_bytes().starts_with(b"multipart/")) {
+        if is_multipart(&request) {
             return Multipart::from_request(request, state)
                 .await
                 .map(Self::Multipart);
@@ -62,6 +61,11 @@ impl<S: Send + Sync, T: DeserializeOwned> FromRequest<S> for JsonOrMultipart<T> 
         let Json(body) = Json::from_request(request, state).await?;
         Ok(Self::Json(body))
     }
+}
+
+pub fn is_multipart(request: &Request) -> bool {
+    let content_type = request.headers().get(CONTENT_TYPE);
+    content_type.is_some_and(|value| value.as_bytes().starts_with(b"multipart/"))
 }
 
 impl From<MultipartRejection> for ApiError {

@@ -1,13 +1,9 @@
-use axum::{
-    Router,
-    extract::{DefaultBodyLimit, MatchedPath, Request},
-};
-use tower_http::trace::TraceLayer;
-use tracing::Span;
+use axum::{Router, extract::DefaultBodyLimit};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
     error::{ApiError, ErrorCode},
+    middleware::apply_middleware,
     state::AppState,
 };
 
@@ -46,16 +42,10 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
 }
 
 pub fn build_router(state: AppState) -> Router {
-    Router::from(collect_routes())
+    let router = Router::from(collect_routes())
         .fallback(async || ApiError::from(ErrorCode::NotFound))
         .method_not_allowed_fallback(async || ApiError::from(ErrorCode::MethodNotAllowed))
         .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
-        .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
-        .with_state(state)
-}
-
-/// Logs the route template and not the URI, whose IDs and query could link a student to an item.
-fn create_request_span(request: &Request) -> Span {
-    let route = request.extensions().get().map(MatchedPath::as_str);
-    tracing::info_span!("request", method = %request.method(), route)
+        .with_state(state);
+    apply_middleware(router)
 }

@@ -3,6 +3,7 @@
 
 use std::slice;
 
+use metrics::counter;
 use tokio::{
     sync::{Mutex, mpsc, oneshot},
     task::JoinSet,
@@ -111,6 +112,7 @@ fn publish_result(state: &AppState, request: &NewMessage, result: AppendResult) 
     else {
         return;
     };
+    counter!("hallnote_messages_stored_total").increment(1);
     let unread = ThreadUnread {
         thread_id: message.thread_id,
         unread_count: recipient_unread_count,

@@ -1,11 +1,12 @@
 //! Background jobs. Every process runs all of them, so a job must be safe to run concurrently.
 
-use std::str::FromStr;
+use std::{str::FromStr, time::Instant};
 
 use apalis::prelude::*;
 use apalis_cron::{CronScheduler, Tick};
 use cron::Schedule;
 use futures_util::future::{BoxFuture, try_join_all};
+use metrics::histogram;
 
 use crate::{
     auth, billing, deletion, notifications, passkeys, rate_limit, reports, state::AppState, uploads,
@@ -99,7 +100,14 @@ async fn run_worker(job: &'static Job, state: AppState) -> anyhow::Result<()> {
 
 /// A failure is only logged: the rows stay due, and the next tick retries them.
 async fn handle_tick(_tick: Tick, job: Data<&'static Job>, state: Data<AppState>) {
-    if let Err(error) = (job.run)(&state).await {
-        tracing::error!(job = job.name, "job failed: {error:#}");
-    }
+    let started_at = Instant::now();
+    let outcome = match (job.run)(&state).await {
+        Ok(()) => "success",
+        Err(error) => {
+            tracing::error!(job = job.name, "job failed: {error:#}");
+            "failure"
+        }
+    };
+    histogram!("hallnote_job_duration_seconds", "name" => job.name, "outcome" => outcome)
+        .record(started_at.elapsed());
 }

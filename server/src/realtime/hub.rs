@@ -90,6 +90,10 @@ impl Hub {
         self.publish_command(&[user_id], Command::CloseAllSessions);
     }
 
+    pub fn count_open_sockets(&self) -> usize {
+        self.open_sockets.len()
+    }
+
     fn publish_command(&self, user_ids: &[Uuid], command: Command) {
         let envelope = Arc::new(Envelope {
             user_ids: user_ids.to_vec(),

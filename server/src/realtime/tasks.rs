@@ -1,4 +1,4 @@
-use anyhow::Context;
+use anyhow::{Context, anyhow};
 use tokio::task::JoinSet;
 use tokio_util::{sync::CancellationToken, task::AbortOnDropHandle};
 
@@ -37,6 +37,16 @@ impl RealtimeTasks {
             notifier_stop_token,
             other_tasks,
         })
+    }
+
+    /// Resolves if a task panics. The process must then exit: it would stay ready while no message
+    /// is stored or relayed.
+    pub async fn wait_for_failure(&mut self) -> anyhow::Error {
+        let result = tokio::select! {
+            result = &mut self.notifier => result,
+            Some(result) = self.other_tasks.join_next() => result,
+        };
+        anyhow!("a realtime task ended before shutdown: {result:?}")
     }
 
     /// Call after `state.shutdown` is cancelled. Waits for the sockets to close and for the last

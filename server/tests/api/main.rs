@@ -15,6 +15,7 @@ mod inbox;
 mod interests;
 mod moderation;
 mod notifications;
+mod operations;
 mod passkeys;
 mod profile;
 mod realtime;

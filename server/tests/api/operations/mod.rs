@@ -1,0 +1,4 @@
+mod metrics;
+mod middleware;
+mod migration_check;
+mod supervision;
