@@ -3,6 +3,8 @@ import { getPastTime, insertRow } from './sql';
 
 /** Derives the notifications that the server would have stored for the other modules' rows. */
 export async function seedNotifications({ database, students }: SeedContext): Promise<void> {
+	// Sora shows the empty states.
+	const recipients = Object.values(students).filter((student) => student !== students.sora);
 	await database.query(
 		`insert into notifications (user_id, kind, subject_id, visible_at, is_read, is_published)
 		select user_id, kind::notification_kind, subject_id, visible_at,
@@ -24,7 +26,7 @@ export async function seedNotifications({ database, students }: SeedContext): Pr
 			from friend_requests where state = 'pending'
 		) as events (user_id, kind, subject_id, visible_at, is_read)
 		where user_id = any($1)`,
-		[Object.values(students).map(({ id }) => id)],
+		[recipients.map(({ id }) => id)],
 	);
 
 	for (const row of [
