@@ -43,6 +43,12 @@ export function dropOlderNotificationPages(queryClient: QueryClient): void {
 	);
 }
 
+export function removeCachedItemNotifications(queryClient: QueryClient, itemId: string): void {
+	updateCachedItems<Notification>(queryClient, notificationKeys.list, (notifications) =>
+		notifications.filter((notification) => notification.itemId !== itemId),
+	);
+}
+
 /** Takes the `visibleAt` of the newest notification that the student has seen. */
 export function useMarkNotificationsRead(): UseMutationResult<unknown, Error, string> {
 	const api = useApi();

@@ -6,10 +6,12 @@ import { renderInApp } from '../../test/renderApp';
 import { askKeys } from './asks';
 import { boardKeys } from './boardCache';
 import { chatKeys } from './chatKeys';
+import { notificationKeys } from './notifications';
 import { useCreateReport } from './reports';
 
 const item = { id: 'item-1', text: 'Reported text' };
 const list = { pages: [buildPage([item])], pageParams: [undefined] };
+const notificationPage = buildPage([{ itemId: item.id, itemText: item.text }]);
 
 test.each([
 	['post', [...boardKeys.postLists, {}], list],
@@ -18,6 +20,7 @@ test.each([
 	['comment', boardKeys.comments('post-1'), list],
 	['ask', askKeys.feed, list],
 	['ask', askKeys.detail(item.id), { ask: item }],
+	['ask', notificationKeys.list, { ...list, pages: [notificationPage] }],
 	['answer', askKeys.answerList('ask-1'), list],
 	['message', chatKeys.history('thread-1'), { messages: [item] }],
 ])('a reported %s is removed from the query %j', async (targetType, queryKey, data) => {

@@ -11,6 +11,7 @@ import { boardKeys } from './boardCache';
 import { readData } from './client';
 import { hasErrorCode } from './errors';
 import { clearCachedContent } from './hiddenMessages';
+import { removeCachedItemNotifications } from './notifications';
 import { updateCachedItems } from './pagination';
 import type { Schemas } from './types';
 
@@ -77,6 +78,7 @@ function removeCachedTarget(
 			break;
 		case 'ask':
 			removeFromLists(askKeys.feed);
+			removeCachedItemNotifications(queryClient, targetId);
 			void queryClient.invalidateQueries({ queryKey: askKeys.feed });
 			void queryClient.resetQueries({ queryKey: askKeys.detail(targetId) });
 			break;
