@@ -1,6 +1,6 @@
 -- The records of account $1 at time $2. Every column is listed by name, so a new one is exported only
 -- by choice. Received anonymous items are ordered by (visible_at, id), never by insertion.
-with schoolmates as (
+with schoolmates as not materialized (
     -- A student whom the account can no longer see is exported as null.
     select id as schoolmate_id, nickname from list_schoolmates($1) join students using (id)
 )

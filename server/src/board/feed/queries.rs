@@ -76,9 +76,10 @@ pub async fn search_posts(
 ) -> sqlx::Result<Vec<VisiblePost>> {
     let words = search_text.split_whitespace();
     let patterns: Vec<String> = words.map(build_substring_pattern).collect();
+    // Outside a subquery, the planner expects no match and reads every post before sorting.
     sqlx::query_scalar!(
         r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
-           where (created_at, id) < ($3, $4) and title || ' ' || body ilike all($2)
+           where (created_at, id) < ($3, $4) and (select title || ' ' || body ilike all($2))
            order by created_at desc, id desc limit $5"#,
         viewer_id,
         &patterns,
