@@ -1,5 +1,6 @@
 //! Tests of the real router on a real PostgreSQL. Each test gets a database of its own.
 
+mod access;
 mod account;
 mod asks;
 mod billing;
@@ -13,6 +14,7 @@ mod export;
 mod friends;
 mod inbox;
 mod interests;
+mod leaks;
 mod moderation;
 mod notifications;
 mod operations;

@@ -1,5 +1,4 @@
 pub mod activity;
-mod anonymity;
 mod erasure;
 pub mod helpers;
 mod requests;

@@ -18,18 +18,7 @@ pub async fn get_unread_count(student: &TestUser) -> Value {
 pub async fn collect_published_events(app: &TestApp, user: &TestUser) -> Vec<Value> {
     let mut socket = app.connect_socket(user).await;
     publish_due_notifications(&app.state).await.unwrap();
-    socket
-        .send_frame(json!({ "event": "connection:ping" }))
-        .await;
-
-    let mut events = Vec::new();
-    loop {
-        let event = socket.receive_event().await;
-        if event["event"] == "connection:pong" {
-            return events;
-        }
-        events.push(event);
-    }
+    socket.drain_events().await
 }
 
 pub fn build_event(kind: &str) -> Value {

@@ -61,6 +61,19 @@ impl TestSocket {
         self.expect_event("connection:pong").await;
     }
 
+    /// Returns every event that this process has published to the socket since the last read.
+    pub async fn drain_events(&mut self) -> Vec<Value> {
+        self.send_frame(json!({ "event": "connection:ping" })).await;
+        let mut events = Vec::new();
+        loop {
+            let event = self.receive_event().await;
+            if event["event"] == "connection:pong" {
+                return events;
+            }
+            events.push(event);
+        }
+    }
+
     /// Asserts the close code, and returns the events that came before it.
     pub async fn expect_close(&mut self, expected_code: u16) -> Vec<Value> {
         let mut events = Vec::new();

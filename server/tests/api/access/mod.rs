@@ -1,0 +1,7 @@
+//! Every operation against every kind of caller. `rules.txt` holds the requests and the outcomes.
+
+mod callers;
+mod fixture;
+mod openapi;
+mod rules;
+mod runner;
