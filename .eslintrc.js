@@ -76,7 +76,13 @@ module.exports = {
 	},
 	overrides: [
 		{
-			files: ['*.{ts,tsx}'],
+			// The base configuration parses only .ts and .tsx files as TypeScript.
+			files: ['*.mts'],
+			parser: '@typescript-eslint/parser',
+			plugins: ['@typescript-eslint'],
+		},
+		{
+			files: ['*.{ts,tsx,mts}'],
 			excludedFiles: TEST_FILES,
 			rules: {
 				'@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
