@@ -2,11 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import type { AppRuntime } from '../runtime';
 import type { Unsubscribe } from '../services/subscription';
 import { startCacheSync } from './cacheSync';
+import { startHistoryPruning } from './historyPruning';
 import { startOutboxSender } from './outboxSender';
 
 /** Runs the socket, the cache updates and the outbox of the signed-in account. */
 export function startRealtime(runtime: AppRuntime): Unsubscribe {
-	const { realtime, services } = runtime;
+	const { queryClient, realtime, services } = runtime;
 	let isOnline = false;
 
 	function updateConnection(): void {
@@ -19,6 +20,7 @@ export function startRealtime(runtime: AppRuntime): Unsubscribe {
 
 	const subscriptions = [
 		startCacheSync(runtime),
+		startHistoryPruning(queryClient),
 		startOutboxSender(runtime),
 		services.networkStatus.subscribe((nextIsOnline) => {
 			isOnline = nextIsOnline;

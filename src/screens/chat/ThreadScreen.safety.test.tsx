@@ -93,3 +93,26 @@ test('a thread that the server no longer shows leaves the screen and the device'
 	await screen.findByText('This chat isn’t available');
 	await waitFor(async () => expect(await readStoredCache()).not.toContain(TEXT));
 });
+
+test('a closed thread leaves the device when its peer blocks the student', async () => {
+	const { readStoredCache, server, store, user } = await renderThread();
+	await user.press(screen.getByRole('button', { name: 'Back' }));
+	expect(await readStoredCache()).toContain(TEXT);
+
+	store.threads = [];
+	server.publishEvent({ event: 'account:changed' });
+
+	await screen.findByText('No chats yet');
+	await waitFor(async () => expect(await readStoredCache()).not.toContain(TEXT));
+});
+
+test('a closed thread stays on the device while the list contains it', async () => {
+	const { readStoredCache, server, store, user } = await renderThread();
+	await user.press(screen.getByRole('button', { name: 'Back' }));
+
+	store.addMessage(store.addThread('Haneul'), { text: 'hi!' });
+	server.publishEvent({ event: 'account:changed' });
+
+	await screen.findByText('hi!');
+	expect(await readStoredCache()).toContain(TEXT);
+});
