@@ -41,7 +41,7 @@ export class RealtimeClient {
 
 	disconnect(): void {
 		clearTimeout(this.retryTimer);
-		this.attempt?.transport?.close();
+		this.attempt?.transport?.closeSocket();
 		this.attempt = undefined;
 		this.failureCount = 0;
 		this.setStatus('disconnected');

@@ -4,10 +4,10 @@ import { createChatBackend } from '../../test/chatBackend';
 import { buildNewAccount } from '../../test/factories/account';
 import { renderInApp } from '../../test/renderApp';
 import { useMe } from '../api/account';
-import { useConnectionStatus, useReconnection } from './hooks';
+import { useConnectionStatus, useRealtimeEvent } from './hooks';
 
-function AccountStatus({ onReconnection = () => {} }) {
-	useReconnection(onReconnection);
+function AccountStatus({ onReady = () => {} }) {
+	useRealtimeEvent('connection:ready', onReady);
 	return <Text>{`${useMe().data?.status}, ${useConnectionStatus()}`}</Text>;
 }
 
@@ -24,13 +24,13 @@ test('account:changed refetches the account of a pending student', async () => {
 	expect(await screen.findByText('verified, connected')).toBeOnTheScreen();
 });
 
-test('useReconnection runs for the first connection and for each later one', async () => {
+test('a useRealtimeEvent subscription remains after a reconnection', async () => {
 	const { deviceOptions, server } = createChatBackend();
-	const onReconnection = jest.fn();
-	await renderInApp(<AccountStatus onReconnection={onReconnection} />, deviceOptions);
+	const onReady = jest.fn();
+	await renderInApp(<AccountStatus onReady={onReady} />, deviceOptions);
 	await screen.findByText('verified, connected');
 
 	server.closeConnections(4401);
 
-	await waitFor(() => expect(onReconnection).toHaveBeenCalledTimes(2));
+	await waitFor(() => expect(onReady).toHaveBeenCalledTimes(2));
 });

@@ -21,11 +21,6 @@ export function useRealtimeEvent<Name extends ServerEventName>(
 	);
 }
 
-/** Calls `handler` each time the socket connects, which is when missed changes must be fetched. */
-export function useReconnection(handler: () => void): void {
-	useRealtimeEvent('connection:ready', handler);
-}
-
 export function useConnectionStatus(): ConnectionStatus {
 	const realtime = useRealtimeClient();
 	return useSyncExternalStore(realtime.subscribeToStatus, realtime.getStatus);

@@ -28,7 +28,7 @@ test('a sent message is acknowledged and echoed', async () => {
 		},
 	});
 	await echo.promise;
-	transport.close();
+	transport.closeSocket();
 
 	expect(events).toMatchObject([
 		{ event: 'connection:ready' },

@@ -25,7 +25,7 @@ interface TransportOptions {
 export interface Transport {
 	/** Call only after `connection:ready`. */
 	sendEvent(event: ClientEvent): void;
-	close(): void;
+	closeSocket(): void;
 	/** Settles when the connection ends. Rejects with an `ApiError` if the token was refused. */
 	closed: Promise<void>;
 }
@@ -92,5 +92,5 @@ export function openTransport({
 		socket.close();
 	}
 
-	return { sendEvent, close: closeSocket, closed };
+	return { sendEvent, closeSocket, closed };
 }
