@@ -4,6 +4,7 @@ import { AppState, Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from './App';
 import { buildBadges, buildMe } from './test/factories/account';
+import { buildPost, createBoardApi } from './test/factories/board';
 import { createErrorResponse, failConnection, FakeApi, neverRespond } from './test/fakeApi';
 import { PHONE_METRICS, renderApp, renderInApp } from './test/renderApp';
 import { TEST_CONFIG } from './test/stand-ins/services';
@@ -64,16 +65,15 @@ test('a failure to load an uncached account waits for a retry', async () => {
 test.each([
 	['before any network reply', neverRespond],
 	['when the server is unreachable', failConnection],
-])('a cold start shows cached content %s', async (_description, reply) => {
-	const { api, restartApp } = await renderAppWithCachedBadges();
-	api
-		.setReply('GET /me', reply)
-		.setReply('GET /badges', reply)
-		.setReply('POST /auth/refresh', reply);
+])('a cold start with a cache shows content %s', async (_description, reply) => {
+	const post = buildPost();
+	const { api, restartApp } = await renderApp({ api: createBoardApi(post), tab: 'BoardTab' });
+	await screen.findByText(post.title);
+	api.replaceAllReplies(reply);
 
 	await restartApp();
 
-	expect(screen.getByLabelText(INBOX_WITH_BADGE)).toBeOnTheScreen();
+	expect(screen.getByText(post.title)).toBeOnTheScreen();
 });
 
 test('a cold start with no network shows cached content under the offline banner', async () => {

@@ -17,4 +17,6 @@ module.exports = {
 	modulePathIgnorePatterns: ['<rootDir>/server/target/'],
 	setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 	transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+	// The heap grows with each test file, and a two-core machine runs them all in one process.
+	workerIdleMemoryLimit: '1GB',
 };

@@ -72,6 +72,11 @@ export class FakeApi {
 		return this;
 	}
 
+	/** Replaces the reply of every route that has one. */
+	replaceAllReplies(handler: () => Response | Promise<Response>) {
+		this.replies.forEach((_reply, route) => this.replies.set(route, handler));
+	}
+
 	hasReply(route: Route) {
 		return this.replies.has(route);
 	}

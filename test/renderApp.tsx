@@ -18,6 +18,9 @@ export const PHONE_METRICS = {
 	insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
+/** React Native loads its modules lazily, so the first launch in a file also compiles them. */
+const LAUNCH_TIMEOUT_MS = 180_000;
+
 type TestRoute = {
 	[Name in keyof AppParamList]: { name: Name; params?: AppParamList[Name] };
 }[keyof AppParamList];
@@ -35,6 +38,12 @@ function buildInitialState({ tab, route }: RenderAppOptions): InitialState {
 	return { routes: route ? [homeRoute, route] : [homeRoute] };
 }
 
+function assertRouteMounted({ name }: TestRoute) {
+	if (screen.UNSAFE_root.findAll(({ props }) => props.route?.name === name).length === 0) {
+		throw new Error(`The root navigator has no route "${name}" for this account.`);
+	}
+}
+
 async function mountApp(services: TestServices, content: ReactElement) {
 	const { hideSplashScreen } = services.splashScreen;
 	hideSplashScreen.mockClear();
@@ -45,7 +54,10 @@ async function mountApp(services: TestServices, content: ReactElement) {
 			</AppProviders>
 		</SafeAreaProvider>,
 	);
-	await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled(), { interval: 1 });
+	await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled(), {
+		interval: 1,
+		timeout: LAUNCH_TIMEOUT_MS,
+	});
 }
 
 async function launchApp(content: ReactElement, options: TestDeviceOptions) {
@@ -65,8 +77,12 @@ async function launchApp(content: ReactElement, options: TestDeviceOptions) {
 }
 
 /** Renders the app's real providers and navigators on stand-ins, and waits for the first screen. */
-export function renderApp(options: RenderAppOptions = {}) {
-	return launchApp(<AppNavigation initialState={buildInitialState(options)} />, options);
+export async function renderApp(options: RenderAppOptions = {}) {
+	const app = await launchApp(<AppNavigation initialState={buildInitialState(options)} />, options);
+	if (options.route) {
+		assertRouteMounted(options.route);
+	}
+	return app;
 }
 
 function SingleScreenNavigation({ children }: PropsWithChildren) {
