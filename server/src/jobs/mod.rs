@@ -78,14 +78,33 @@ static JOBS: &[Job] = &[
 
 /// Runs one apalis worker per job until `state.shutdown` is cancelled.
 pub async fn run_jobs(state: &AppState) -> anyhow::Result<()> {
-    try_join_all(JOBS.iter().map(|job| run_worker(job, state.clone()))).await?;
+    try_join_all(JOBS.iter().map(|job| supervise_worker(job, state))).await?;
     Ok(())
 }
 
-async fn run_worker(job: &'static Job, state: AppState) -> anyhow::Result<()> {
+/// apalis-cron stops a worker with a poll error when the next tick is already past, as it is after
+/// a slow run. A new worker continues with the next tick that is still ahead.
+async fn supervise_worker(job: &'static Job, state: &AppState) -> anyhow::Result<()> {
+    let schedule = Schedule::from_str(job.schedule)?;
+    while !state.shutdown.is_cancelled() {
+        match run_worker(job, schedule.clone(), state.clone()).await {
+            Err(WorkerError::BackendError(_)) => {
+                tracing::warn!(job = job.name, "job missed a tick")
+            }
+            result => result?,
+        }
+    }
+    Ok(())
+}
+
+async fn run_worker(
+    job: &'static Job,
+    schedule: Schedule,
+    state: AppState,
+) -> Result<(), WorkerError> {
     let shutdown = state.shutdown.clone();
     WorkerBuilder::new(job.name)
-        .backend(CronScheduler::new(Schedule::from_str(job.schedule)?))
+        .backend(CronScheduler::new(schedule))
         .concurrency(1)
         .data(job)
         .data(state)
@@ -94,8 +113,7 @@ async fn run_worker(job: &'static Job, state: AppState) -> anyhow::Result<()> {
             shutdown.cancelled().await;
             Ok::<(), WorkerError>(())
         })
-        .await?;
-    Ok(())
+        .await
 }
 
 /// A failure is only logged: the rows stay due, and the next tick retries them.
