@@ -99,9 +99,6 @@ create table muted_words (
     constraint muted_words_not_blank check (trim(word_key) <> '')
 );
 
--- The view `reported_items` is created by a later migration.
-set check_function_bodies = off;
-
 -- The Asks of friends that `viewer_id` sees. PostgreSQL inlines this function and the next, so a
 -- caller's conditions and order use the indexes.
 create function find_visible_asks(viewer_id uuid)
@@ -142,8 +139,6 @@ returns table (
             select from muted_words where user_id = viewer_id and strpos(text_key, word_key) > 0
         )
 $$;
-
-reset check_function_bodies;
 
 create function count_visible_answers(viewer_id uuid, viewed_at timestamptz, counted_ask_id uuid)
 returns table (answer_count bigint, unread_count bigint) language sql stable as $$

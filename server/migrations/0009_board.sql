@@ -145,8 +145,6 @@ create function find_board_byline(
         )
 $$;
 
-reset check_function_bodies;
-
 -- PostgreSQL inlines this function and the next, so a caller's conditions use the indexes.
 create function find_visible_posts(viewer_id uuid)
 returns setof visible_post language sql stable as $$
