@@ -59,6 +59,13 @@ impl TextRule {
         Ok(text)
     }
 
+    /// Checks a one-line text that other students will read, and returns it with single spaces.
+    pub fn validate_line(&self, text: &str, filter: &TextFilter) -> ApiResult<String> {
+        let line = collapse_whitespace(text);
+        self.validate_text(&line, filter)?;
+        Ok(line)
+    }
+
     /// Checks the length and the characters alone, and returns the text trimmed.
     pub fn validate_format<'a>(&self, text: &'a str) -> ApiResult<&'a str> {
         let text = text.trim();
@@ -78,6 +85,11 @@ impl TextRule {
         }
         Ok(text)
     }
+}
+
+/// Trims `text` and replaces each run of whitespace, line breaks included, with one space.
+pub fn collapse_whitespace(text: &str) -> String {
+    text.split_whitespace().collect::<Vec<_>>().join(" ")
 }
 
 fn is_forbidden_control_character(character: char) -> bool {

@@ -57,12 +57,12 @@ pub async fn create_ask(
     Ok(Json(OwnAsk::new(&state, ask)))
 }
 
-/// Returns `request` with trimmed `text` and distinct `audience_ids`.
+/// Returns `request` with one-line `text` and distinct `audience_ids`.
 fn validate_request(
     state: &AppState,
     mut request: CreateAskRequest,
 ) -> ApiResult<CreateAskRequest> {
-    request.text = ASK.validate_text(&request.text, &state.text_filter)?.into();
+    request.text = ASK.validate_line(&request.text, &state.text_filter)?;
     request.audience_ids.sort_unstable();
     request.audience_ids.dedup();
 

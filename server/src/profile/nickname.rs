@@ -8,7 +8,7 @@ use unicode_segmentation::UnicodeSegmentation;
 use crate::{
     database::violates_constraint,
     error::{ApiError, ApiResult, ErrorCode},
-    text::NICKNAME,
+    text::{NICKNAME, collapse_whitespace},
     text_filter::TextFilter,
 };
 
@@ -42,12 +42,7 @@ pub fn parse_nickname(input: &str, filter: &TextFilter) -> ApiResult<Nickname> {
         return Err(ErrorCode::InvalidCharacters.with_field("nickname"));
     }
     // A doubled space would let a nickname pass for another student's.
-    let text: String = text
-        .split_whitespace()
-        .collect::<Vec<_>>()
-        .join(" ")
-        .nfc()
-        .collect();
+    let text: String = collapse_whitespace(text).nfc().collect();
     Ok(Nickname {
         key: compute_nickname_key(&text),
         text,

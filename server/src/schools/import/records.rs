@@ -4,6 +4,7 @@ use anyhow::{Context, bail, ensure};
 use csv::StringRecord;
 
 use super::formats::Header;
+use crate::text::collapse_whitespace;
 
 const MAX_FIELD_LENGTH: usize = 200;
 
@@ -130,10 +131,7 @@ impl SchoolRow<'_> {
         let Some(index) = self.header.find_column_index(column) else {
             return Ok(None);
         };
-        let value = self.fields[index]
-            .split_whitespace()
-            .collect::<Vec<_>>()
-            .join(" ");
+        let value = collapse_whitespace(&self.fields[index]);
         ensure!(
             value.chars().count() <= MAX_FIELD_LENGTH,
             "column {column}: the value exceeds {MAX_FIELD_LENGTH} characters"

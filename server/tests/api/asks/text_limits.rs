@@ -72,3 +72,21 @@ async fn text_filter_refuses_an_answer(pool: PgPool) {
     response.assert_json_contains(&json!({ "code": "text_blocked", "field": "text" }));
     assert_eq!(app.count_rows("answers").await, 0);
 }
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn line_breaks_in_an_ask_become_single_spaces(pool: PgPool) {
+    let (_app, owner, _) = start_with_friends(pool).await;
+
+    let response = submit_ask(&owner, "Which\n\n club\r\nsuits\tme?").await;
+
+    assert_eq!(response.expect_json()["text"], "Which club suits me?");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn text_filter_refuses_an_ask_with_an_insult_across_lines(pool: PgPool) {
+    let (_app, owner, _) = start_with_friends(pool).await;
+
+    let response = submit_ask(&owner, "you are such a\npig").await;
+
+    response.assert_error(422, "text_blocked");
+}
