@@ -77,10 +77,15 @@ pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
 /// Starts a transaction that holds the `users` row of `user_id`. Foreign key checks still pass.
 pub async fn lock_user(pool: &PgPool, user_id: Uuid) -> sqlx::Result<PgTransaction<'static>> {
     let mut transaction = pool.begin().await?;
-    sqlx::query!("select from users where id = $1 for no key update", user_id)
-        .execute(&mut *transaction)
-        .await?;
+    lock_user_row(&mut transaction, user_id).await?;
     Ok(transaction)
+}
+
+pub async fn lock_user_row(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!("select from users where id = $1 for no key update", user_id)
+        .execute(connection)
+        .await?;
+    Ok(())
 }
 
 pub fn violates_constraint(error: &sqlx::Error, constraint_name: &str) -> bool {
@@ -88,4 +93,9 @@ pub fn violates_constraint(error: &sqlx::Error, constraint_name: &str) -> bool {
         .as_database_error()
         .and_then(|error| error.constraint())
         == Some(constraint_name)
+}
+
+/// One field of each of `rows`, as the array parameter of a batch statement.
+pub fn collect_column<'a, Row, T>(rows: &'a [Row], get_value: impl Fn(&'a Row) -> T) -> Vec<T> {
+    rows.iter().map(get_value).collect()
 }

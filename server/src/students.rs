@@ -36,6 +36,16 @@ impl PublicProfile {
             avatar_url: sign_avatar_url(state, avatar_id),
         }
     }
+
+    /// Returns `None` for the null columns of an anonymous item.
+    pub fn from_nullable_columns(
+        state: &AppState,
+        id: Option<Uuid>,
+        nickname: Option<String>,
+        avatar_id: Option<Uuid>,
+    ) -> Option<Self> {
+        Some(Self::new(state, id?, nickname?, avatar_id))
+    }
 }
 
 pub fn sign_avatar_url(state: &AppState, avatar_id: Option<Uuid>) -> Option<String> {

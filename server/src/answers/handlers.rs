@@ -9,7 +9,7 @@ use super::{
 use crate::{
     auth::VerifiedStudent,
     coins::ledger::{
-        CoinReason, Currency, NewCoinTransaction, apply_coin_transaction, lock_balance,
+        CoinReason, Currency, NewCoinTransaction, apply_coin_transaction, lock_balances,
     },
     error::{ApiResult, ErrorCode},
     extract::{Json, Path, Query},
@@ -105,7 +105,7 @@ pub async fn buy_answer_hint(
     let now = state.clock.now();
     let price = get_hint_price(&student);
     let mut transaction = state.pool.begin().await?;
-    let mut coins = lock_balance(&mut transaction, student.id).await?;
+    let mut coins = lock_balances(&mut transaction, student.id).await?.coins;
     let mut answer = queries::find_visible_answer(&mut transaction, student.id, answer_id, now)
         .await?
         .ok_or(ErrorCode::NotFound)?;

@@ -9,7 +9,9 @@ use super::{
     receipts::Receipt,
 };
 use crate::{
-    coins::ledger::{CoinReason, Currency, NewCoinTransaction, apply_coin_transaction},
+    coins::ledger::{
+        CoinReason, Currency, NewCoinTransaction, apply_coin_transaction, lock_balances,
+    },
     error::{ApiResult, ErrorCode},
 };
 
@@ -26,7 +28,7 @@ pub async fn record_receipt(
     now: DateTime<Utc>,
 ) -> ApiResult<bool> {
     let user_id = receipt.user_id;
-    let prime_coins = queries::lock_prime_balance(connection, user_id).await?;
+    let prime_coins = lock_balances(connection, user_id).await?.prime_coins;
     let period_state = queries::upsert_period(connection, receipt)
         .await?
         .ok_or(ErrorCode::InvalidReceipt)?;

@@ -12,16 +12,6 @@ pub enum PeriodState {
     Refunded,
 }
 
-/// Locks the account, which serializes its receipts and spending, and returns its Prime Coins.
-pub async fn lock_prime_balance(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<i32> {
-    sqlx::query_scalar!(
-        "select prime_coins from users where id = $1 for no key update",
-        user_id
-    )
-    .fetch_one(connection)
-    .await
-}
-
 /// Locks one account that has a scheduled period starting by `latest_start`.
 pub async fn claim_due_account(
     connection: &mut PgConnection,

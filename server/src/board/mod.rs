@@ -7,15 +7,13 @@ mod comments;
 mod feed;
 mod likes;
 mod posts;
+mod queries;
 
-use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
-use uuid::Uuid;
 
-use crate::{
-    error::{ApiResult, ErrorCode},
-    state::AppState,
-};
+use self::queries::check_anonymity_allowed;
+pub use self::queries::lock_parent_posts;
+use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -37,17 +35,4 @@ pub fn router() -> OpenApiRouter<AppState> {
             comments::handlers::create_comment
         ))
         .routes(routes!(comments::handlers::delete_comment))
-}
-
-async fn check_anonymity_allowed(connection: &mut PgConnection, school_id: Uuid) -> ApiResult<()> {
-    let is_allowed = sqlx::query_scalar!(
-        "select allows_anonymous_posts from schools where id = $1",
-        school_id
-    )
-    .fetch_one(connection)
-    .await?;
-    if !is_allowed {
-        return Err(ErrorCode::AnonymousPostsDisabled.into());
-    }
-    Ok(())
 }

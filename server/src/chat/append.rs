@@ -4,7 +4,7 @@ use chrono::SubsecRound;
 use uuid::Uuid;
 
 use super::{messages::MessageRow, schemas::Message};
-use crate::{error::ErrorCode, state::AppState};
+use crate::{database::collect_column, error::ErrorCode, state::AppState};
 
 pub struct NewMessage {
     pub thread_id: Uuid,
@@ -87,11 +87,4 @@ pub async fn append_messages(
             AppendOutcome::UploadUnavailable => AppendResult::Refused(ErrorCode::UploadUnavailable),
         });
     Ok(results.collect())
-}
-
-fn collect_column<'a, T>(
-    messages: &'a [NewMessage],
-    get_value: impl Fn(&'a NewMessage) -> T,
-) -> Vec<T> {
-    messages.iter().map(get_value).collect()
 }

@@ -44,10 +44,11 @@ pub struct Balances {
     pub prime_coins: i32,
 }
 
-/// Locks the account, which serializes its purchases, and returns its coins.
-pub async fn lock_balance(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<i32> {
-    sqlx::query_scalar!(
-        "select coins from users where id = $1 for no key update",
+/// Locks the account, which serializes its purchases and receipts, and returns its balances.
+pub async fn lock_balances(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<Balances> {
+    sqlx::query_as!(
+        Balances,
+        "select coins, prime_coins from users where id = $1 for no key update",
         user_id
     )
     .fetch_one(connection)

@@ -4,7 +4,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::queries::DeletionRequest;
-use crate::uploads::attachments::discard_uploads;
+use crate::{board::lock_parent_posts, uploads::attachments::discard_uploads};
 
 pub struct ErasedItems {
     pub ask_ids: Vec<Uuid>,
@@ -52,15 +52,8 @@ pub async fn delete_items(connection: &mut PgConnection, items: &ErasedItems) ->
     Ok(())
 }
 
-/// A trigger on `comments` updates the post, and the Board locks a post before its comments.
 async fn delete_comments(connection: &mut PgConnection, comment_ids: &[Uuid]) -> sqlx::Result<()> {
-    sqlx::query!(
-        "select from posts where id in (select post_id from comments where id = any($1))
-         order by id for no key update",
-        comment_ids,
-    )
-    .execute(&mut *connection)
-    .await?;
+    lock_parent_posts(connection, comment_ids).await?;
     sqlx::query!("delete from comments where id = any($1)", comment_ids)
         .execute(connection)
         .await?;

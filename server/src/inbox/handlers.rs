@@ -8,7 +8,7 @@ use super::{
 };
 use crate::{
     auth::VerifiedStudent,
-    coins::ledger::{Currency, NewCoinTransaction, apply_coin_transaction},
+    coins::ledger::{Currency, NewCoinTransaction, apply_coin_transaction, lock_balances},
     error::{ApiResult, ErrorCode},
     extract::{Json, Path, Query},
     pagination::{Cursor, Page, PageQuery},
@@ -135,7 +135,7 @@ async fn buy_hint(
 ) -> ApiResult<Json<VoteHintPurchase>> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
-    let mut coins = queries::lock_balance(&mut transaction, target_id).await?;
+    let mut coins = lock_balances(&mut transaction, target_id).await?.coins;
     let mut vote = queries::find_delivered_vote(&mut *transaction, target_id, vote_id, now)
         .await?
         .ok_or(ErrorCode::NotFound)?;

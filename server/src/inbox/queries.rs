@@ -140,16 +140,6 @@ pub async fn mark_all_read(pool: &PgPool, target_id: Uuid, now: DateTime<Utc>) -
     Ok(())
 }
 
-/// Locks the account, which serializes its purchases, and returns its coins.
-pub async fn lock_balance(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<i32> {
-    sqlx::query_scalar!(
-        "select coins from users where id = $1 for no key update",
-        user_id
-    )
-    .fetch_one(connection)
-    .await
-}
-
 /// Returns false if a block has deleted the vote since it was read.
 pub async fn save_open_hints(
     connection: &mut PgConnection,

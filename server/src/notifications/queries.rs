@@ -40,10 +40,12 @@ pub async fn list_visible_notifications(
         item_text: row.item_text,
         color: row.color,
         question: row.question,
-        actor: row
-            .actor_id
-            .zip(row.actor_nickname)
-            .map(|(id, nickname)| PublicProfile::new(state, id, nickname, row.actor_avatar_id)),
+        actor: PublicProfile::from_nullable_columns(
+            state,
+            row.actor_id,
+            row.actor_nickname,
+            row.actor_avatar_id,
+        ),
     })
     .fetch_all(&state.pool)
     .await

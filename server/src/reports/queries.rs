@@ -6,7 +6,7 @@ use super::{
     rules::{TAKEDOWN_INTERVAL, is_urgent_reason},
     schemas::{CreateReportRequest, ReportReason, ReportState, ReportTargetType},
 };
-use crate::auth::VerifiedStudent;
+use crate::{auth::VerifiedStudent, database::lock_user_row};
 
 pub struct NewReport<'a> {
     pub reporter: &'a VerifiedStudent,
@@ -43,12 +43,7 @@ pub async fn is_takedown_available(
     target_id: Uuid,
     now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
-    sqlx::query!(
-        "select from users where id = $1 for no key update",
-        reporter.id
-    )
-    .execute(&mut *connection)
-    .await?;
+    lock_user_row(connection, reporter.id).await?;
     sqlx::query_scalar!(
         r#"select exists (select from moderators where school_id = $2)
                and not exists (select from report_cases where target_id = $3 and state = 'dismissed')

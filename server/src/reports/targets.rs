@@ -4,7 +4,10 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::schemas::ReportTargetType;
-use crate::chat::{VisibilityChange, set_message_hidden};
+use crate::{
+    board::lock_parent_posts,
+    chat::{VisibilityChange, set_message_hidden},
+};
 
 /// Serializes the reports and decisions on one item; take it before any row lock. The lock is
 /// advisory, because the item's row may be deleted and its case may not exist yet.
@@ -31,7 +34,7 @@ pub async fn set_target_hidden(
             sqlx::query!("update posts set hidden = $2 where id = $1", id, is_hidden)
         }
         ReportTargetType::Comment => {
-            lock_parent_post(connection, id).await?;
+            lock_parent_posts(connection, &[id]).await?;
             sqlx::query!(
                 "update comments set hidden = $2 where id = $1",
                 id,
@@ -57,15 +60,4 @@ pub async fn set_target_hidden(
     };
     update.execute(connection).await?;
     Ok(None)
-}
-
-/// A trigger on `comments` updates the post, and the Board locks a post before its comments.
-async fn lock_parent_post(connection: &mut PgConnection, comment_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "select from posts where id = (select post_id from comments where id = $1) for no key update",
-        comment_id,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
 }

@@ -32,14 +32,16 @@ pub struct Comment {
 
 impl Comment {
     pub fn new(state: &AppState, comment: VisibleComment) -> Self {
-        let author = comment.author_id.zip(comment.author_nickname);
         Self {
             id: comment.id,
             post_id: comment.post_id,
             text: comment.text,
-            author: author.map(|(id, nickname)| {
-                PublicProfile::new(state, id, nickname, comment.author_avatar_id)
-            }),
+            author: PublicProfile::from_nullable_columns(
+                state,
+                comment.author_id,
+                comment.author_nickname,
+                comment.author_avatar_id,
+            ),
             pseudonym_number: comment.pseudonym_number,
             has_author_label: comment.has_author_label,
             is_author: comment.is_author,

@@ -50,7 +50,6 @@ pub struct Post {
 impl Post {
     pub fn new(state: &AppState, post: VisiblePost) -> Self {
         let photo_ids = post.photo_ids.into_iter();
-        let author = post.author_id.zip(post.author_nickname);
         Self {
             id: post.id,
             category: post.category,
@@ -58,9 +57,12 @@ impl Post {
             body: post.body,
             photos: photo_ids.map(|id| Photo::new(state, id)).collect(),
             event_date: post.event_date,
-            author: author.map(|(id, nickname)| {
-                PublicProfile::new(state, id, nickname, post.author_avatar_id)
-            }),
+            author: PublicProfile::from_nullable_columns(
+                state,
+                post.author_id,
+                post.author_nickname,
+                post.author_avatar_id,
+            ),
             is_author: post.is_author,
             hidden: post.hidden,
             is_removed: post.is_removed,

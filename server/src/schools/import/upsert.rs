@@ -8,6 +8,7 @@ use super::{
     reader::SchoolFile,
     records::{SchoolKind, SchoolRecord},
 };
+use crate::database::collect_column;
 
 const BATCH_SIZE: usize = 500;
 
@@ -107,8 +108,4 @@ async fn upsert_batch(
     summary.updated_count += counts.updated_count;
     summary.renamed_count += counts.renamed_count;
     Ok(())
-}
-
-fn collect_column<T>(schools: &[SchoolRecord], get_value: fn(&SchoolRecord) -> T) -> Vec<T> {
-    schools.iter().map(get_value).collect()
 }
