@@ -4,7 +4,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::queries::{FriendAskRow, OwnAskRow};
-use crate::{card_color::CardColor, state::AppState, students::PublicProfile};
+use crate::{
+    card_color::CardColor, links::build_ask_link_path, state::AppState, students::PublicProfile,
+};
 
 /// `all` includes the friends that the owner makes later.
 #[derive(Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -46,7 +48,7 @@ pub struct OwnAsk {
 
 impl OwnAsk {
     pub fn new(state: &AppState, row: OwnAskRow) -> Self {
-        let link_path = format!("/links/ask/{}", row.id);
+        let link_path = build_ask_link_path(row.id);
         Self {
             id: row.id,
             text: row.text,

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::schemas::SessionTokens;
 use crate::error::{ApiResult, ErrorCode};
 
-pub const ACCESS_TOKEN_LIFETIME: TimeDelta = TimeDelta::minutes(15);
+const ACCESS_TOKEN_LIFETIME: TimeDelta = TimeDelta::minutes(15);
 pub const REFRESH_TOKEN_LIFETIME: TimeDelta = TimeDelta::days(90);
 
 #[derive(Clone, Copy, PartialEq, Serialize, Deserialize)]
@@ -39,9 +39,11 @@ pub struct TokenCodec {
 
 impl TokenCodec {
     pub fn new(secret: &str) -> anyhow::Result<Self> {
-        let mut validation = Validation::default();
-        // jsonwebtoken would compare `exp` with the system time instead of the injected clock.
-        validation.validate_exp = false;
+        let validation = Validation {
+            // jsonwebtoken would compare `exp` with the system time instead of the injected clock.
+            validate_exp: false,
+            ..Validation::default()
+        };
 
         Ok(Self {
             encoding_key: EncodingKey::from_secret(secret.as_bytes())?,

@@ -7,7 +7,7 @@ use crate::{
     auth::VerifiedStudent,
     error::{ApiResult, ErrorCode},
     extract::{Json, Path, Query},
-    friends::relationship_queries::{cancel_request, delete_friendship, lock_pair},
+    friends::relationships::queries::{cancel_request, delete_friendship, lock_pair},
     pagination::{Cursor, Page, PageQuery},
     rate_limit::RateLimit,
     realtime::ServerEvent,

@@ -15,8 +15,8 @@ use crate::{
     state::AppState,
 };
 
-const LIKE_LIMIT: RateLimit = RateLimit {
-    name: "like_post",
+const LIKES_PER_STUDENT: RateLimit = RateLimit {
+    name: "likes_per_student",
     max_request_count: 120,
     window: TimeDelta::minutes(1),
 };
@@ -64,7 +64,7 @@ async fn set_like(
     post_id: Uuid,
     is_liked: bool,
 ) -> ApiResult<PostLikes> {
-    LIKE_LIMIT.count_request(state, student_id).await?;
+    LIKES_PER_STUDENT.count_request(state, student_id).await?;
 
     let mut transaction = state.pool.begin().await?;
     lock_visible_post(&mut transaction, student_id, post_id).await?;

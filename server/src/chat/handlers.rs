@@ -26,7 +26,7 @@ pub async fn list_threads(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Thread>>> {
     Ok(Json(
-        threads::fetch_thread_page(&state, student.id, page.get_upper_bound()).await?,
+        threads::load_thread_page(&state, student.id, page.get_upper_bound()).await?,
     ))
 }
 
@@ -48,7 +48,7 @@ pub async fn open_thread(
         .await?
         .ok_or(ErrorCode::NotFound)?;
     Ok(Json(
-        threads::fetch_thread(&state, student.id, thread_id).await?,
+        threads::load_thread(&state, student.id, thread_id).await?,
     ))
 }
 
@@ -65,7 +65,7 @@ pub async fn get_thread(
     Path(thread_id): Path<Uuid>,
 ) -> ApiResult<Json<Thread>> {
     Ok(Json(
-        threads::fetch_thread(&state, student.id, thread_id).await?,
+        threads::load_thread(&state, student.id, thread_id).await?,
     ))
 }
 
@@ -86,7 +86,7 @@ pub async fn list_messages(
 ) -> ApiResult<Json<MessagePage>> {
     threads::check_thread_access(&state.pool, student.id, thread_id).await?;
     Ok(Json(
-        messages::fetch_message_page(&state, student.id, thread_id, range).await?,
+        messages::load_message_page(&state, student.id, thread_id, range).await?,
     ))
 }
 
@@ -120,6 +120,6 @@ pub async fn list_hidden_messages(
     State(state): State<AppState>,
     student: VerifiedStudent,
 ) -> ApiResult<Json<HiddenMessages>> {
-    let message_ids = visibility::fetch_hidden_message_ids(&state.pool, student.id).await?;
+    let message_ids = visibility::list_hidden_message_ids(&state.pool, student.id).await?;
     Ok(Json(HiddenMessages { message_ids }))
 }

@@ -45,7 +45,7 @@ impl MessageRow {
     }
 }
 
-pub async fn fetch_message_page(
+pub async fn load_message_page(
     state: &AppState,
     viewer_id: Uuid,
     thread_id: Uuid,
@@ -80,7 +80,7 @@ pub async fn fetch_message_page(
     })
 }
 
-pub async fn fetch_sent_message(
+pub async fn load_sent_message(
     state: &AppState,
     sender_id: Uuid,
     client_id: Uuid,

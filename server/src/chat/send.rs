@@ -4,9 +4,9 @@ use uuid::Uuid;
 
 use super::{
     append::{AppendResult, NewMessage},
-    messages::fetch_sent_message,
+    messages::load_sent_message,
     schemas::{Message, MessageAck, MessageRefusal, SendMessageRequest},
-    threads::fetch_recipient_unread,
+    threads::find_recipient_unread,
 };
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
@@ -88,9 +88,9 @@ async fn handle_duplicate(
     sender_id: Uuid,
     client_id: Uuid,
 ) -> ApiResult<Message> {
-    let message = fetch_sent_message(state, sender_id, client_id).await?;
+    let message = load_sent_message(state, sender_id, client_id).await?;
     if let Some((recipient_id, unread)) =
-        fetch_recipient_unread(&state.pool, sender_id, message.thread_id).await?
+        find_recipient_unread(&state.pool, sender_id, message.thread_id).await?
     {
         state
             .hub

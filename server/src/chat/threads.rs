@@ -38,7 +38,7 @@ impl ThreadRow {
     }
 }
 
-pub async fn fetch_thread_page(
+pub async fn load_thread_page(
     state: &AppState,
     viewer_id: Uuid,
     upper_bound: Cursor,
@@ -67,7 +67,7 @@ pub async fn fetch_thread_page(
     Ok(page.map(|row| row.into_thread(state)))
 }
 
-pub async fn fetch_thread(state: &AppState, viewer_id: Uuid, thread_id: Uuid) -> ApiResult<Thread> {
+pub async fn load_thread(state: &AppState, viewer_id: Uuid, thread_id: Uuid) -> ApiResult<Thread> {
     let row = sqlx::query_as!(
         ThreadRow,
         r#"select id as "id!", peer_id as "peer_id!", peer_nickname as "peer_nickname!",
@@ -168,7 +168,7 @@ pub async fn lower_unread_count(
 
 /// Returns the other member of the thread, and that member's unread count. Returns `None` if that
 /// member can no longer open the thread.
-pub async fn fetch_recipient_unread(
+pub async fn find_recipient_unread(
     pool: &PgPool,
     sender_id: Uuid,
     thread_id: Uuid,

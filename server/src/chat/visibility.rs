@@ -58,7 +58,7 @@ pub async fn set_message_hidden(
     })))
 }
 
-pub async fn fetch_hidden_message_ids(pool: &PgPool, viewer_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
+pub async fn list_hidden_message_ids(pool: &PgPool, viewer_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         r#"select messages.id as "id!" from member_threads as thread
            join messages on thread_id = thread.id and hidden

@@ -12,7 +12,7 @@ use crate::{
     coins::ledger::{Balances, CoinReason, Currency, NewCoinTransaction, apply_coin_transaction},
     error::{ApiResult, ErrorCode},
     extract::{Json, Query},
-    friends::relationship_queries::lock_pair,
+    friends::relationships::queries::lock_pair,
     notifications::create::{NewNotification, NotificationKind, create_notifications},
     pagination::{Cursor, Page, PageQuery},
     rate_limit::RateLimit,
@@ -80,7 +80,9 @@ pub async fn send_interest(
         return Err(ErrorCode::PrimeRequired.into());
     }
     let is_accepted = context.target_accepts_interest.ok_or(ErrorCode::NotFound)?;
-    if context.last_visible_at > Some(now - COOLDOWN_PER_TARGET) {
+    if let Some(last_visible_at) = context.last_visible_at
+        && last_visible_at > now - COOLDOWN_PER_TARGET
+    {
         return Err(ErrorCode::InterestAlreadySent.into());
     }
 

@@ -39,7 +39,11 @@ async fn get_invite_link_page(Path(code): Path<InviteCode>) -> Response {
     responses((status = 200, content_type = "text/html", body = String))
 )]
 async fn get_ask_link_page(Path(id): Path<Uuid>) -> Response {
-    render_page(&format!("/links/ask/{id}"))
+    render_page(&build_ask_link_path(id))
+}
+
+pub fn build_ask_link_path(ask_id: Uuid) -> String {
+    format!("/links/ask/{ask_id}")
 }
 
 /// `link_path` is inserted without escaping, so it must be built from parsed values.

@@ -5,8 +5,7 @@ use super::{
     nickname::parse_nickname,
     queries,
     schemas::{
-        CreateProfileRequest, NicknameAvailability, NicknameAvailabilityParams,
-        UpdateProfileRequest,
+        CreateProfileRequest, NicknameAvailability, NicknameAvailabilityQuery, UpdateProfileRequest,
     },
 };
 use crate::{
@@ -28,13 +27,13 @@ const PUBLIC_EDITS_PER_STUDENT: RateLimit = RateLimit {
 #[utoipa::path(
     get,
     path = "/nicknames/availability",
-    params(NicknameAvailabilityParams),
+    params(NicknameAvailabilityQuery),
     responses((status = 200, body = NicknameAvailability))
 )]
 pub async fn check_nickname_availability(
     State(state): State<AppState>,
     student: EnrolledStudent,
-    Query(params): Query<NicknameAvailabilityParams>,
+    Query(params): Query<NicknameAvailabilityQuery>,
 ) -> ApiResult<Json<NicknameAvailability>> {
     let nickname = parse_nickname(&params.nickname, &state.text_filter)?;
     let is_available = queries::is_nickname_available(&state.pool, &student, &nickname).await?;

@@ -5,7 +5,7 @@ use crate::{students::Gender, uploads::attachments::UploadPath};
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-pub struct NicknameAvailabilityParams {
+pub struct NicknameAvailabilityQuery {
     pub nickname: String,
 }
 

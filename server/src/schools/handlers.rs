@@ -2,7 +2,7 @@ use axum::extract::State;
 
 use super::{
     queries::list_matching_schools,
-    schemas::{SchoolSearchParams, SchoolSearchResults},
+    schemas::{SchoolSearchQuery, SchoolSearchResults},
 };
 use crate::{
     auth::AuthenticatedUser,
@@ -21,13 +21,13 @@ const MAX_RESULT_COUNT: usize = 30;
 #[utoipa::path(
     get,
     path = "/schools",
-    params(SchoolSearchParams),
+    params(SchoolSearchQuery),
     responses((status = 200, body = SchoolSearchResults))
 )]
 pub async fn search_schools(
     State(state): State<AppState>,
     _user: AuthenticatedUser,
-    Query(params): Query<SchoolSearchParams>,
+    Query(params): Query<SchoolSearchQuery>,
 ) -> ApiResult<Json<SchoolSearchResults>> {
     let query = SEARCH_QUERY.validate_format(&params.q)?;
     let mut items = list_matching_schools(&state.pool, query, MAX_RESULT_COUNT as i64 + 1).await?;

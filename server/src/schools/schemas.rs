@@ -15,7 +15,7 @@ pub struct School {
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-pub struct SchoolSearchParams {
+pub struct SchoolSearchQuery {
     /// Words of a school's name or address.
     pub q: String,
 }

@@ -1,7 +1,9 @@
 //! The `check-text` subcommand.
 
-use std::io::{self, BufRead, Write};
-use std::path::PathBuf;
+use std::{
+    io::{self, BufRead, Write},
+    path::PathBuf,
+};
 
 use anyhow::Context;
 

@@ -4,10 +4,12 @@ use std::ops::Range;
 
 use anyhow::{Context, bail, ensure};
 
-use super::folding::fold_characters;
-use super::normalized_text::{Boundary, NormalizedText};
+use super::{
+    folding::fold_characters,
+    normalized_text::{Boundary, NormalizedText},
+};
 
-const MAXIMUM_EXPANSIONS_PER_LINE: usize = 2_000;
+const MAX_EXPANSIONS_PER_LINE: usize = 2_000;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum EntryKind {
@@ -122,8 +124,8 @@ fn expand_alternatives(pattern: &str) -> anyhow::Result<Vec<String>> {
     for segment in segments {
         let (group, suffix) = segment.split_once('}').context("unclosed or nested `{`")?;
         ensure!(
-            expansions.len() * group.split(',').count() <= MAXIMUM_EXPANSIONS_PER_LINE,
-            "pattern has more than {MAXIMUM_EXPANSIONS_PER_LINE} expansions"
+            expansions.len() * group.split(',').count() <= MAX_EXPANSIONS_PER_LINE,
+            "pattern has more than {MAX_EXPANSIONS_PER_LINE} expansions"
         );
         expansions = expansions
             .iter()

@@ -4,8 +4,10 @@ use std::ops::Range;
 
 use aho_corasick::AhoCorasick;
 
-use super::entry::{Entry, EntryKind, parse_entries};
-use super::normalized_text::NormalizedText;
+use super::{
+    entry::{Entry, EntryKind, parse_entries},
+    normalized_text::NormalizedText,
+};
 
 pub struct EntryMatch {
     pub kind: EntryKind,

@@ -1,7 +1,6 @@
 //! Maps the many Unicode spellings of a character to one.
 
-use unicode_normalization::UnicodeNormalization;
-use unicode_normalization::char::is_combining_mark;
+use unicode_normalization::{UnicodeNormalization, char::is_combining_mark};
 
 /// The standalone consonants in the order of the conjoining finals that start at U+11A8.
 const FINAL_CONSONANTS: &str = "ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ";

@@ -10,20 +10,18 @@ mod rules;
 #[cfg(test)]
 mod tests;
 
-use std::collections::HashSet;
-use std::fs;
-use std::ops::Range;
-use std::path::Path;
-use std::sync::LazyLock;
+use std::{collections::HashSet, fs, ops::Range, path::Path, sync::LazyLock};
 
 use anyhow::Context;
 
-use entry::EntryKind;
-use entry_set::EntrySet;
-use folding::fold_characters;
-use normalized_text::{NormalizedText, split_tokens};
-use profanity::is_profane_token;
-use rules::{is_abusive, select_ranges};
+use self::{
+    entry::EntryKind,
+    entry_set::EntrySet,
+    folding::fold_characters,
+    normalized_text::{NormalizedText, split_tokens},
+    profanity::is_profane_token,
+    rules::{is_abusive, select_ranges},
+};
 
 static BUILT_IN_ENTRIES: LazyLock<EntrySet> = LazyLock::new(|| {
     EntrySet::parse(concat!(

@@ -8,9 +8,9 @@ use rustrict::{Censor, Type};
 use super::folding::{is_hangul_syllable, is_jamo};
 
 /// Shorter detections coincide with formulas, such as `t*t`.
-const MINIMUM_OBFUSCATED_WORD_LENGTH: usize = 4;
+const MIN_OBFUSCATED_WORD_LENGTH: usize = 4;
 /// Shorter detections coincide with names and abbreviations, such as Nga and FDIC.
-const MINIMUM_PLAIN_WORD_LENGTH: usize = 5;
+const MIN_PLAIN_WORD_LENGTH: usize = 5;
 const FORMULA_OPERATORS: [char; 3] = ['+', '=', '^'];
 
 pub fn is_profane_token(token: &str) -> bool {
@@ -29,13 +29,13 @@ fn is_profane_word(word: &str) -> bool {
     let (minimum_length, threshold) = if is_plain {
         let profane = Type::PROFANE & Type::MODERATE_OR_HIGHER;
         (
-            MINIMUM_PLAIN_WORD_LENGTH,
+            MIN_PLAIN_WORD_LENGTH,
             profane | (Type::OFFENSIVE & Type::SEVERE),
         )
     } else {
         let categories = Type::PROFANE | Type::OFFENSIVE | Type::SEXUAL;
         (
-            MINIMUM_OBFUSCATED_WORD_LENGTH,
+            MIN_OBFUSCATED_WORD_LENGTH,
             categories & Type::MODERATE_OR_HIGHER,
         )
     };

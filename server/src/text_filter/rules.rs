@@ -1,11 +1,12 @@
 //! Decides whether the list entries found in a text make it abusive.
 
-use std::collections::HashSet;
-use std::ops::Range;
+use std::{collections::HashSet, ops::Range};
 
-use super::entry::EntryKind;
-use super::entry_set::EntryMatch;
-use super::normalized_text::{Boundary, NormalizedText};
+use super::{
+    entry::EntryKind,
+    entry_set::EntryMatch,
+    normalized_text::{Boundary, NormalizedText},
+};
 
 /// `matches` must be ordered by end offset. Those inside one of `allowed_ranges` are ignored.
 pub fn is_abusive(

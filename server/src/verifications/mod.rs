@@ -5,7 +5,7 @@ mod photo_form;
 pub mod queries;
 mod rules;
 mod rules_acceptance;
-pub mod schemas;
+mod schemas;
 mod school_change;
 
 use axum::extract::DefaultBodyLimit;

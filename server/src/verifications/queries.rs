@@ -68,7 +68,10 @@ pub async fn withdraw_pending_verification(
 
 /// Deletes the friendships and friend requests of `user_id` in both directions, and the
 /// notifications about them.
-pub async fn clear_friendships(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
+pub(super) async fn clear_friendships(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "with deleted_requests as (
              delete from friend_requests where requester_id = $1 or addressee_id = $1

@@ -23,8 +23,8 @@ use crate::{
     text::COMMENT,
 };
 
-const CREATE_COMMENT_LIMIT: RateLimit = RateLimit {
-    name: "create_comment",
+const COMMENTS_PER_STUDENT: RateLimit = RateLimit {
+    name: "comments_per_student",
     max_request_count: 60,
     window: TimeDelta::minutes(10),
 };
@@ -70,7 +70,7 @@ pub async fn create_comment(
     Json(request): Json<CreateCommentRequest>,
 ) -> ApiResult<Json<Comment>> {
     let text = COMMENT.validate_text(&request.text, &state.text_filter)?;
-    CREATE_COMMENT_LIMIT
+    COMMENTS_PER_STUDENT
         .count_request(&state, author.id)
         .await?;
 

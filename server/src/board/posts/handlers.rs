@@ -17,14 +17,14 @@ use crate::{
     uploads::attachments::{attach_uploads, discard_uploads},
 };
 
-const CREATE_POST_LIMIT: RateLimit = RateLimit {
-    name: "create_post",
+const POSTS_PER_STUDENT: RateLimit = RateLimit {
+    name: "posts_per_student",
     max_request_count: 30,
     window: TimeDelta::hours(1),
 };
 
-const UPDATE_POST_LIMIT: RateLimit = RateLimit {
-    name: "update_post",
+const POST_EDITS_PER_STUDENT: RateLimit = RateLimit {
+    name: "post_edits_per_student",
     max_request_count: 60,
     window: TimeDelta::hours(1),
 };
@@ -42,7 +42,7 @@ pub async fn create_post(
     Json(request): Json<CreatePostRequest>,
 ) -> ApiResult<Json<Post>> {
     let content = validate_content(&request.content, &state.text_filter)?;
-    CREATE_POST_LIMIT.count_request(&state, author.id).await?;
+    POSTS_PER_STUDENT.count_request(&state, author.id).await?;
     let new_post = NewPost {
         author: &author,
         client_id: request.client_id,
@@ -98,7 +98,9 @@ pub async fn update_post(
     Json(request): Json<PostContent>,
 ) -> ApiResult<Json<Post>> {
     let content = validate_content(&request, &state.text_filter)?;
-    UPDATE_POST_LIMIT.count_request(&state, author.id).await?;
+    POST_EDITS_PER_STUDENT
+        .count_request(&state, author.id)
+        .await?;
 
     let mut transaction = state.pool.begin().await?;
     let original = queries::lock_own_post(&mut transaction, author.id, post_id).await?;

@@ -89,6 +89,7 @@ pub struct Header {
 impl Header {
     pub fn new(format: &'static FileFormat, row: &csv::StringRecord) -> Self {
         let mut column_keys: Vec<_> = row.iter().map(compute_column_key).collect();
+        // A spreadsheet can export trailing columns that have no name.
         while column_keys.pop_if(|key| key.is_empty()).is_some() {}
         Self {
             format,

@@ -4,8 +4,10 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool, PgTransaction};
 use uuid::Uuid;
 
-use super::schemas::Relationship;
-use crate::notifications::create::{NewNotification, NotificationKind, create_notifications};
+use crate::{
+    friends::schemas::Relationship,
+    notifications::create::{NewNotification, NotificationKind, create_notifications},
+};
 
 /// Starts a transaction that holds the `users` rows of both students, locked in ID order. Requests,
 /// blocks and votes between the two, and a change of school by either, then run one at a time.

@@ -5,14 +5,12 @@ use chrono::TimeDelta;
 use sqlx::PgTransaction;
 use uuid::Uuid;
 
-use super::{
-    relationship_queries as queries,
-    schemas::{Relationship, RelationshipResponse},
-};
+use super::queries;
 use crate::{
     auth::{ActiveStudent, VerifiedStudent},
     error::{ApiResult, ErrorCode},
     extract::{Json, Path},
+    friends::schemas::{Relationship, RelationshipResponse},
     rate_limit::RateLimit,
     realtime::ServerEvent,
     state::AppState,

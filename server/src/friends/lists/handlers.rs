@@ -1,14 +1,14 @@
 use axum::extract::State;
 
-use super::{
-    list_queries::{self, FriendRequestRow},
-    schemas::{Schoolmate, SchoolmateRow},
-    search::{NicknameCursor, NicknameSearchQuery},
-};
+use super::queries::{self, FriendRequestRow};
 use crate::{
     auth::VerifiedStudent,
     error::ApiResult,
     extract::{Json, Query},
+    friends::{
+        schemas::{Schoolmate, SchoolmateRow},
+        search::{NicknameCursor, NicknameSearchQuery},
+    },
     pagination::{Cursor, Page, PageQuery},
     state::AppState,
 };
@@ -31,7 +31,7 @@ pub async fn search_students(
     let rows = if search.search_key.is_empty() {
         Vec::new()
     } else {
-        list_queries::search_students(&state.pool, student.id, &search).await?
+        queries::search_students(&state.pool, student.id, &search).await?
     };
     Ok(Json(build_search_page(&state, rows)))
 }
@@ -49,7 +49,7 @@ pub async fn list_friends(
     Query(query): Query<NicknameSearchQuery>,
 ) -> ApiResult<Json<Page<Schoolmate>>> {
     let search = query.parse_search()?;
-    let rows = list_queries::search_friends(&state.pool, student.id, &search).await?;
+    let rows = queries::search_friends(&state.pool, student.id, &search).await?;
     Ok(Json(build_search_page(&state, rows)))
 }
 
@@ -66,7 +66,7 @@ pub async fn list_received_friend_requests(
     Query(query): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Schoolmate>>> {
     let upper_bound = query.get_upper_bound();
-    let rows = list_queries::list_received_requests(&state.pool, student.id, upper_bound).await?;
+    let rows = queries::list_received_requests(&state.pool, student.id, upper_bound).await?;
     Ok(Json(build_request_page(&state, rows)))
 }
 
@@ -83,7 +83,7 @@ pub async fn list_sent_friend_requests(
     Query(query): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Schoolmate>>> {
     let upper_bound = query.get_upper_bound();
-    let rows = list_queries::list_sent_requests(&state.pool, student.id, upper_bound).await?;
+    let rows = queries::list_sent_requests(&state.pool, student.id, upper_bound).await?;
     Ok(Json(build_request_page(&state, rows)))
 }
 

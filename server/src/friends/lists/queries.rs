@@ -2,8 +2,10 @@ use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{schemas::SchoolmateRow, search::NicknameSearch};
-use crate::pagination::{Cursor, FETCH_LIMIT};
+use crate::{
+    friends::{schemas::SchoolmateRow, search::NicknameSearch},
+    pagination::{Cursor, FETCH_LIMIT},
+};
 
 pub struct FriendRequestRow {
     pub profile: SchoolmateRow,

@@ -1,0 +1,4 @@
+//! Lists of students: search results, friends and requests.
+
+pub mod handlers;
+mod queries;

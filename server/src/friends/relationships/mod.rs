@@ -1,0 +1,4 @@
+//! Friend requests and friendships between two students.
+
+pub mod handlers;
+pub mod queries;
