@@ -1,3 +1,5 @@
+//! The colors of poll and Ask cards.
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 

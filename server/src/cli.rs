@@ -1,3 +1,5 @@
+//! The subcommands of `hallnote-server`.
+
 use clap::{Parser, Subcommand};
 
 use crate::{

@@ -1,3 +1,5 @@
+//! The injected clock.
+
 use chrono::{DateTime, Utc};
 
 /// The source of the current time. Queries bind its value and never call SQL's `now()`.

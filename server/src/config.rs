@@ -1,3 +1,5 @@
+//! Settings, read from flags and environment variables.
+
 use std::{net::SocketAddr, num::NonZeroU32, path::PathBuf};
 
 use clap::Args;

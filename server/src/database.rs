@@ -1,3 +1,5 @@
+//! The connection pool, the migrations and query helpers that features share.
+
 use std::time::Duration;
 
 use anyhow::Context;

@@ -1,3 +1,5 @@
+//! Error codes, their HTTP statuses and the body of a refusal.
+
 use std::borrow::Cow;
 
 use axum::{

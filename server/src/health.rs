@@ -1,3 +1,5 @@
+//! The liveness and readiness probes.
+
 use axum::{extract::State, http::StatusCode};
 use sqlx::Connection;
 use utoipa_axum::{router::OpenApiRouter, routes};

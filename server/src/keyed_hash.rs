@@ -1,3 +1,5 @@
+//! Keyed hashes for sign-in codes, rate limit keys and photo URLs.
+
 use aws_lc_rs::{constant_time, hmac};
 
 /// HMAC-SHA256 under the server's secret. `purpose` keeps a hash from one use invalid in another.

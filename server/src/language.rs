@@ -1,3 +1,5 @@
+//! The languages in which the server writes email.
+
 use serde::Deserialize;
 use utoipa::ToSchema;
 

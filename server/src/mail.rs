@@ -1,3 +1,5 @@
+//! The injected email transport.
+
 use futures_util::future::BoxFuture;
 use lettre::{AsyncTransport, Message};
 

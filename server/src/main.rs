@@ -1,3 +1,5 @@
+//! The entry point: sets up logging and runs one subcommand.
+
 use std::process::ExitCode;
 
 use clap::Parser;

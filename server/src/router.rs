@@ -1,3 +1,5 @@
+//! The routes of all features.
+
 use axum::{Router, extract::DefaultBodyLimit};
 use utoipa_axum::router::OpenApiRouter;
 

@@ -1,3 +1,5 @@
+//! `GET /badges`: the unread counts.
+
 use axum::extract::State;
 use serde::Serialize;
 use utoipa::ToSchema;

@@ -1,3 +1,5 @@
+//! `GET /me`, whose body other routes also return after they change the account.
+
 use axum::extract::State;
 use chrono::{DateTime, Utc};
 use serde::Serialize;

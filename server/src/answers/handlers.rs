@@ -1,3 +1,5 @@
+//! HTTP handlers for answers.
+
 use axum::{extract::State, http::StatusCode};
 use chrono::DateTime;
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Request and response types for answers.
+
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;

@@ -1,3 +1,5 @@
+//! HTTP handlers for Asks.
+
 use axum::{extract::State, http::StatusCode};
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgConnection;

@@ -1,3 +1,5 @@
+//! SQL for Asks.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! The caller's IP address behind trusted proxies.
+
 use std::net::{IpAddr, Ipv6Addr, SocketAddr};
 
 use anyhow::Context;

@@ -1,3 +1,5 @@
+//! The email that carries a sign-in code.
+
 use std::time::Duration;
 
 use anyhow::Context;

@@ -1,3 +1,5 @@
+//! Parsing and normalization of an email address.
+
 use lettre::Address;
 
 use crate::error::{ApiResult, ErrorCode};

@@ -1,3 +1,5 @@
+//! HTTP handlers for email sign-in and sessions.
+
 use axum::{extract::State, http::StatusCode};
 use chrono::TimeDelta;
 

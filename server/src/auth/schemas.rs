@@ -1,3 +1,5 @@
+//! Request and response types for email sign-in and sessions.
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;

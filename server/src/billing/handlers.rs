@@ -1,3 +1,5 @@
+//! HTTP handlers for receipts and Prime periods.
+
 use axum::extract::State;
 use chrono::TimeDelta;
 use serde::Deserialize;

@@ -1,3 +1,5 @@
+//! SQL for receipts and Prime periods.
+
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;

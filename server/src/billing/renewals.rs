@@ -1,3 +1,5 @@
+//! The job that starts paid Prime periods.
+
 use super::{
     periods::{DUE_LEAD_TIME, grant_due_periods},
     queries::claim_due_account,

@@ -1,3 +1,5 @@
+//! HTTP handlers for threads and messages.
+
 use axum::extract::State;
 use uuid::Uuid;
 

@@ -1,3 +1,5 @@
+//! Request and response types for threads and messages.
+
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};

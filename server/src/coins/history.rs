@@ -1,3 +1,5 @@
+//! `GET /coins/history`.
+
 use axum::extract::State;
 use chrono::{DateTime, Utc};
 use serde::Serialize;

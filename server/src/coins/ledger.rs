@@ -1,3 +1,5 @@
+//! Changes to a balance, each with its row in `coin_transactions`.
+
 use chrono::{DateTime, Utc};
 use serde::Serialize;
 use sqlx::PgConnection;

@@ -1,3 +1,5 @@
+//! The job that erases closed accounts.
+
 use uuid::Uuid;
 
 use super::{content, moderation_records, queries, votes};

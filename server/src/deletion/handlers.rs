@@ -1,3 +1,5 @@
+//! HTTP handlers for deletion requests.
+
 use axum::{extract::State, http::StatusCode};
 
 use super::{

@@ -1,3 +1,5 @@
+//! SQL for deletion requests.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;

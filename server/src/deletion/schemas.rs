@@ -1,3 +1,5 @@
+//! Request and response types for deletion requests.
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 

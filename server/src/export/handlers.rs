@@ -1,3 +1,5 @@
+//! HTTP handlers for the data export.
+
 use axum::{extract::State, http::header, response::IntoResponse};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;

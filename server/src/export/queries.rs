@@ -1,3 +1,5 @@
+//! SQL for the data export.
+
 use chrono::{DateTime, Utc};
 use serde_json::Value;
 use sqlx::PgPool;

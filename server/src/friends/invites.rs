@@ -1,3 +1,5 @@
+//! Invite links.
+
 use axum::extract::State;
 use rand::distr::{Alphanumeric, SampleString};
 use serde::{Deserialize, Serialize};

@@ -1,3 +1,5 @@
+//! Request and response types for schoolmates and relationships.
+
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;

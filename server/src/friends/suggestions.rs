@@ -1,3 +1,5 @@
+//! `GET /friend-suggestions`.
+
 use std::cmp::Reverse;
 
 use axum::extract::State;

@@ -1,3 +1,5 @@
+//! HTTP handlers for received votes and their hints.
+
 use axum::{extract::State, http::StatusCode};
 use uuid::Uuid;
 

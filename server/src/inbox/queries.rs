@@ -1,3 +1,5 @@
+//! SQL for received votes and their hints.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;

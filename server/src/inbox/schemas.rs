@@ -1,3 +1,5 @@
+//! Request and response types for received votes and their hints.
+
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;

@@ -1,3 +1,5 @@
+//! HTTP handlers for sending and listing interests.
+
 use axum::extract::State;
 use chrono::TimeDelta;
 use uuid::Uuid;

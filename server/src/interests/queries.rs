@@ -1,3 +1,5 @@
+//! SQL for sending and listing interests.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! `GET /moderation/counts`.
+
 use axum::extract::State;
 use serde::Serialize;
 use utoipa::ToSchema;

@@ -1,3 +1,5 @@
+//! The call through which other features store a notification.
+
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;

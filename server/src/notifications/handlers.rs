@@ -1,3 +1,5 @@
+//! HTTP handlers for notifications and their read state.
+
 use axum::{extract::State, http::StatusCode};
 use chrono::DateTime;
 use uuid::Uuid;

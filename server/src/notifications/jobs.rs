@@ -1,3 +1,5 @@
+//! The jobs that publish due notifications and delete expired ones.
+
 use chrono::TimeDelta;
 
 use super::{

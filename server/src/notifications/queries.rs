@@ -1,3 +1,5 @@
+//! SQL for notifications and their read state.
+
 use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use uuid::Uuid;

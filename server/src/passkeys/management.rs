@@ -1,3 +1,5 @@
+//! Listing and removing the caller's passkeys.
+
 use axum::{extract::State, http::StatusCode};
 use uuid::Uuid;
 

@@ -1,3 +1,5 @@
+//! SQL for passkeys.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool, types::Json};
 use uuid::Uuid;

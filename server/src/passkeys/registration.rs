@@ -1,3 +1,5 @@
+//! The two requests that register a passkey.
+
 use anyhow::Context;
 use axum::extract::State;
 use chrono::TimeDelta;

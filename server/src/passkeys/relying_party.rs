@@ -1,3 +1,5 @@
+//! The WebAuthn relying party and its allowed origins.
+
 use webauthn_rs::prelude::{Url, Webauthn, WebauthnBuilder, WebauthnError};
 
 use super::ceremonies::CEREMONY_LIFETIME;

@@ -1,3 +1,5 @@
+//! The two requests of a passkey sign-in.
+
 use anyhow::Context;
 use axum::extract::State;
 use chrono::TimeDelta;

@@ -1,3 +1,5 @@
+//! HTTP handlers for the caller's own profile.
+
 use axum::extract::State;
 use chrono::TimeDelta;
 

@@ -1,3 +1,5 @@
+//! Validation and comparison of nicknames.
+
 use std::sync::LazyLock;
 
 use caseless::Caseless;

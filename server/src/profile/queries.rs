@@ -1,3 +1,5 @@
+//! SQL for the caller's own profile.
+
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 

@@ -1,3 +1,5 @@
+//! Request and response types for the caller's own profile.
+
 use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::{IntoParams, ToSchema};
 

@@ -1,3 +1,5 @@
+//! The reasons for closing a socket, and their close codes.
+
 use axum::extract::ws::{CloseFrame, close_code};
 
 use crate::error::{ApiError, ErrorCode};

@@ -1,3 +1,5 @@
+//! The HTTP upgrade to a WebSocket.
+
 use axum::{
     extract::{
         State,

@@ -1,3 +1,5 @@
+//! Start and shutdown of the tasks behind the sockets.
+
 use anyhow::{Context, anyhow};
 use tokio::task::JoinSet;
 use tokio_util::{sync::CancellationToken, task::AbortOnDropHandle};

@@ -1,3 +1,5 @@
+//! HTTP handlers for creating a report.
+
 use axum::extract::State;
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgConnection;

@@ -1,3 +1,5 @@
+//! SQL for creating a report.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! When a report hides its item, and when it is urgent.
+
 use chrono::TimeDelta;
 
 use super::schemas::{CreateReportRequest, ReportReason, ReportTargetType};

@@ -1,3 +1,5 @@
+//! Request and response types for creating a report.
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;

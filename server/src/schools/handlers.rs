@@ -1,3 +1,5 @@
+//! HTTP handlers for school search.
+
 use axum::extract::State;
 
 use super::{

@@ -1,3 +1,5 @@
+//! SQL for school search.
+
 use sqlx::PgPool;
 use uuid::Uuid;
 

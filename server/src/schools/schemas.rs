@@ -1,3 +1,5 @@
+//! Request and response types for school search.
+
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Tests of the whole filter with its built-in lists.
+
 use super::*;
 
 #[track_caller]

@@ -1,3 +1,5 @@
+//! The job that deletes unused uploads.
+
 use chrono::TimeDelta;
 
 use super::store::delete_objects;

@@ -1,3 +1,5 @@
+//! HTTP handlers for uploading and downloading a photo.
+
 use axum::{extract::State, http::header, response::IntoResponse};
 use chrono::TimeDelta;
 use utoipa::ToSchema;

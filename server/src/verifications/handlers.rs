@@ -1,3 +1,5 @@
+//! HTTP handlers for school verification.
+
 use axum::extract::State;
 use chrono::TimeDelta;
 use sqlx::PgConnection;

@@ -1,3 +1,5 @@
+//! Parsing of the multipart body that carries an ID photo.
+
 use std::str::FromStr;
 
 use axum::extract::multipart::Field;

@@ -1,3 +1,5 @@
+//! SQL for school verification.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Who may request a verification, and the distance check.
+
 use uuid::Uuid;
 
 use super::schemas::{Coordinates, Enrollment};

@@ -1,3 +1,5 @@
+//! The confirmation of the minimum age and the community rules.
+
 use axum::extract::State;
 
 use super::schemas::AcceptRulesRequest;

@@ -1,3 +1,5 @@
+//! Request and response types for school verification.
+
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! The start of a change of school.
+
 use axum::extract::State;
 use chrono::TimeDelta;
 

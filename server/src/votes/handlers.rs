@@ -1,3 +1,5 @@
+//! HTTP handlers for polls and voting.
+
 use axum::extract::State;
 use chrono::TimeDelta;
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! SQL for polls and voting.
+
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;

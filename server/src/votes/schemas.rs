@@ -1,3 +1,5 @@
+//! Request and response types for polls and voting.
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! HTTP handlers for comments.
+
 use axum::{extract::State, http::StatusCode};
 use chrono::TimeDelta;
 use sqlx::PgConnection;

@@ -1,3 +1,5 @@
+//! The "Author" label and the "Anonymous N" pseudonym of a comment.
+
 use sqlx::PgConnection;
 use uuid::Uuid;
 

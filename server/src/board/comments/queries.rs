@@ -1,3 +1,5 @@
+//! SQL for comments.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! HTTP handlers for lists of posts.
+
 use axum::extract::State;
 
 use super::{

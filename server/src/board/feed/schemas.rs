@@ -1,3 +1,5 @@
+//! Request and response types for lists of posts.
+
 use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};

@@ -1,3 +1,5 @@
+//! HTTP handlers for one post.
+
 use axum::{extract::State, http::StatusCode};
 use chrono::TimeDelta;
 use uuid::Uuid;

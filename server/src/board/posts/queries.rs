@@ -1,3 +1,5 @@
+//! SQL for one post.
+
 use chrono::{DateTime, NaiveDate, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Validation of a post's content.
+
 use std::ops::RangeInclusive;
 
 use chrono::{Datelike, NaiveDate};

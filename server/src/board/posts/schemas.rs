@@ -1,3 +1,5 @@
+//! Request and response types for one post.
+
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;

@@ -1,3 +1,5 @@
+//! HTTP handlers for student search, friends and pending requests.
+
 use axum::extract::State;
 
 use super::queries::{self, FriendRequestRow};

@@ -1,3 +1,5 @@
+//! SQL for student search, friends and pending requests.
+
 use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! HTTP handlers for report cases and their decisions.
+
 use axum::{extract::State, http::StatusCode};
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;

@@ -1,3 +1,5 @@
+//! SQL for report cases and their decisions.
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Request and response types for report cases and their decisions.
+
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;

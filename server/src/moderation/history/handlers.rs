@@ -1,3 +1,5 @@
+//! HTTP handlers for the log of moderator actions.
+
 use axum::extract::State;
 
 use super::{

@@ -1,3 +1,5 @@
+//! SQL for the log of moderator actions.
+
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Request and response types for the log of moderator actions.
+
 use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;

@@ -1,3 +1,5 @@
+//! HTTP handlers for the review of ID photos.
+
 use axum::{extract::State, http::StatusCode};
 use uuid::Uuid;
 

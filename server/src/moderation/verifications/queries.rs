@@ -1,3 +1,5 @@
+//! SQL for the review of ID photos.
+
 use sqlx::PgConnection;
 use uuid::Uuid;
 

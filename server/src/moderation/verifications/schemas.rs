@@ -1,3 +1,5 @@
+//! Request and response types for the review of ID photos.
+
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
