@@ -1,4 +1,5 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { useActionAfterClose } from '../hooks/useActionAfterClose';
 import { FieldGroup } from './FieldGroup';
 import type { IconName } from './Icon';
 import { Row } from './Row';
@@ -22,20 +23,10 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
-	const selectedActionRef = useRef<SheetAction>(null);
-
-	function selectAction(action: SheetAction): void {
-		selectedActionRef.current = action;
-		sheetProps.onClose();
-	}
-
-	function runSelectedAction(): void {
-		selectedActionRef.current?.onPress();
-		selectedActionRef.current = null;
-	}
+	const { closeWithAction, runPendingAction } = useActionAfterClose(sheetProps.onClose);
 
 	return (
-		<Sheet {...sheetProps} onClosed={runSelectedAction}>
+		<Sheet {...sheetProps} onClosed={runPendingAction}>
 			<FieldGroup>
 				{actions.map((action) => (
 					<Row
@@ -46,7 +37,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 						icon={action.icon}
 						tone={action.isDestructive ? 'error' : 'info'}
 						disabled={action.disabled}
-						onPress={() => selectAction(action)}
+						onPress={() => closeWithAction(action.onPress)}
 					/>
 				))}
 			</FieldGroup>

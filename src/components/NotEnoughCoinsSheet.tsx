@@ -1,7 +1,8 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../api/account';
+import { useActionAfterClose } from '../hooks/useActionAfterClose';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useOpenTab } from '../hooks/useOpenTab';
 import { spacing } from '../theme';
@@ -22,7 +23,7 @@ export function NotEnoughCoinsSheet({ price, onClose }: NotEnoughCoinsSheetProps
 	const { coins } = useCurrentUser();
 	const navigation = useAppNavigation();
 	const openTab = useOpenTab();
-	const pendingNavigationRef = useRef<() => void>(undefined);
+	const { closeWithAction, runPendingAction } = useActionAfterClose(onClose);
 
 	// Outlives `price`, so that the content does not change while the sheet fades out.
 	const [shownPrice, setShownPrice] = useState(price ?? 1);
@@ -30,28 +31,23 @@ export function NotEnoughCoinsSheet({ price, onClose }: NotEnoughCoinsSheetProps
 		setShownPrice(price);
 	}
 
-	function closeSheet(navigate?: () => void): void {
-		pendingNavigationRef.current = navigate;
-		onClose();
-	}
-
 	return (
 		<Sheet
 			isOpen={price !== null}
 			title={t('notEnoughCoins.title')}
-			onClose={() => closeSheet()}
-			onClosed={() => pendingNavigationRef.current?.()}
+			onClose={onClose}
+			onClosed={runPendingAction}
 			footer={
 				<>
 					<Button
 						label={t('notEnoughCoins.vote')}
 						icon="vote-outline"
-						onPress={() => closeSheet(() => openTab('VoteTab'))}
+						onPress={() => closeWithAction(() => openTab('VoteTab'))}
 					/>
 					<Button
 						label={t('notEnoughCoins.store')}
 						variant="secondary"
-						onPress={() => closeSheet(() => navigation.navigate('Store'))}
+						onPress={() => closeWithAction(() => navigation.navigate('Store'))}
 					/>
 				</>
 			}

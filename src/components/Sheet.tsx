@@ -1,6 +1,7 @@
 import { type ReactElement, useContext, useEffect, useEffectEvent } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useLatestRef } from '../hooks/useLatestRef';
 import { OverlayStateContext } from '../providers/overlayContext';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
@@ -16,6 +17,8 @@ export interface SheetProps extends SheetFrameProps {
 export function Sheet({ onClosed, ...frameProps }: SheetProps): ReactElement {
 	const { dialog } = useContext(OverlayStateContext);
 	const { isOpen, title, onClose } = frameProps;
+	// On Android, the children unmount without receiving the props of the closing render.
+	const onClosedRef = useLatestRef(onClosed);
 
 	useEffect(() => {
 		if (isOpen && Keyboard.isVisible()) {
@@ -38,14 +41,14 @@ export function Sheet({ onClosed, ...frameProps }: SheetProps): ReactElement {
 			<SafeAreaProvider>
 				<SheetFrame {...frameProps} />
 			</SafeAreaProvider>
-			<UnmountListener onUnmount={onClosed} />
+			<UnmountListener onUnmount={() => onClosedRef.current?.()} />
 		</Modal>
 	);
 }
 
 /** `Modal.onDismiss` is iOS-only, but on both platforms the children unmount after the dismissal. */
-function UnmountListener({ onUnmount }: { onUnmount?(): void }): null {
-	const notifyUnmount = useEffectEvent(() => onUnmount?.());
+function UnmountListener({ onUnmount }: { onUnmount(): void }): null {
+	const notifyUnmount = useEffectEvent(onUnmount);
 	useEffect(() => () => notifyUnmount(), []);
 	return null;
 }

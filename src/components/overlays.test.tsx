@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Modal } from 'react-native';
 import { renderInApp } from '../../test/renderApp';
 import { useConfirm } from '../hooks/useConfirm';
@@ -116,4 +117,24 @@ test('a new toast replaces the current one', async () => {
 	await user.press(getButton('Show Sent'));
 
 	expect(screen.getByRole('alert')).toHaveTextContent(/Sent/);
+});
+
+test('a sheet calls the onClosed of the render that closed it', async () => {
+	const onClosed = jest.fn();
+	function ClosableSheet() {
+		const [isOpen, setIsOpen] = useState(true);
+		return (
+			<Sheet
+				isOpen={isOpen}
+				title="Post"
+				onClose={() => setIsOpen(false)}
+				onClosed={() => onClosed({ isOpen })}
+			/>
+		);
+	}
+	const { user } = await renderInApp(<ClosableSheet />);
+
+	await user.press(getButton('Close'));
+
+	expect(onClosed.mock.calls).toEqual([[{ isOpen: false }]]);
 });

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NoteIllustration } from '../../components/NoteIllustration';
 import { Sheet } from '../../components/Sheet';
+import { useActionAfterClose } from '../../hooks/useActionAfterClose';
 import type { LocationFailure } from './useLocationCheck';
 
 interface LocationFailureSheetProps {
@@ -22,26 +23,24 @@ export function LocationFailureSheet({
 	onClose,
 }: LocationFailureSheetProps): ReactElement {
 	const { t } = useTranslation(['onboarding', 'common']);
-
-	function selectAction(runAction: () => void): void {
-		onClose();
-		runAction();
-	}
+	// A retry that fails at once would otherwise reopen the sheet while iOS is dismissing it.
+	const { closeWithAction, runPendingAction } = useActionAfterClose(onClose);
 
 	return (
 		<Sheet
 			isOpen={isOpen}
 			title={t(`location.failures.${failure}.title`)}
 			onClose={onClose}
+			onClosed={runPendingAction}
 			footer={
 				<>
 					{failure !== 'rateLimited' && (
-						<Button label={t('common:retry')} onPress={() => selectAction(onRetry)} />
+						<Button label={t('common:retry')} onPress={() => closeWithAction(onRetry)} />
 					)}
 					<Button
 						variant="secondary"
 						label={t('idPhoto.title')}
-						onPress={() => selectAction(onUsePhoto)}
+						onPress={() => closeWithAction(onUsePhoto)}
 					/>
 				</>
 			}

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import {
 	Animated,
 	type GestureResponderHandlers,
@@ -6,6 +6,7 @@ import {
 	PanResponder,
 	type PanResponderGestureState,
 } from 'react-native';
+import { useLatestRef } from '../../hooks/useLatestRef';
 import {
 	applyTouchMove,
 	constrainZoom,
@@ -41,10 +42,7 @@ const CANCELED_SWIPE: Swipe = { dx: 0, dy: 0, vx: 0 };
 /** Pinch, pan and double-tap zoom. One responder also reports swipes, so the two never compete. */
 export function useZoomGestures(options: ZoomGestureOptions): ZoomGestures {
 	// A PanResponder holds the gesture in progress, so it must outlive renders.
-	const optionsRef = useRef(options);
-	useLayoutEffect(() => {
-		optionsRef.current = options;
-	});
+	const optionsRef = useLatestRef(options);
 	const [gestures] = useState(() => createZoomGestures(() => optionsRef.current));
 	return gestures;
 }

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useActionAfterClose } from '../../hooks/useActionAfterClose';
 import type { DisclosureSheetProps } from './DisclosureSheet';
 
 interface FirstVoteDisclosure {
@@ -15,18 +16,8 @@ interface PendingVote {
 export function useFirstVoteDisclosure(hasVotedBefore: boolean): FirstVoteDisclosure {
 	const { t } = useTranslation('vote');
 	const [pendingVote, setPendingVote] = useState<PendingVote>();
-	// Not state: on Android, the sheet calls the `onClosed` of its last open render.
-	const confirmedVoteRef = useRef<PendingVote>(undefined);
-
-	function closeSheet(confirmedVote?: PendingVote): void {
-		confirmedVoteRef.current = confirmedVote;
-		setPendingVote(undefined);
-	}
-
-	function sendConfirmedVote(): void {
-		confirmedVoteRef.current?.sendVote();
-		confirmedVoteRef.current = undefined;
-	}
+	const closeSheet = (): void => setPendingVote(undefined);
+	const { closeWithAction, runPendingAction } = useActionAfterClose(closeSheet);
 
 	return {
 		confirmVote: (sendVote) => (hasVotedBefore ? sendVote() : setPendingVote({ sendVote })),
@@ -34,10 +25,10 @@ export function useFirstVoteDisclosure(hasVotedBefore: boolean): FirstVoteDisclo
 			isOpen: pendingVote !== undefined,
 			action: {
 				label: t('disclosure.sendVote'),
-				onPress: () => pendingVote && closeSheet(pendingVote),
+				onPress: () => pendingVote && closeWithAction(pendingVote.sendVote),
 			},
-			onClose: () => pendingVote && closeSheet(),
-			onClosed: sendConfirmedVote,
+			onClose: closeSheet,
+			onClosed: runPendingAction,
 		},
 	};
 }
