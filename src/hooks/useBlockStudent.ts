@@ -1,38 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { type PublicProfile, useSetBlocked } from '../api/blocks';
-import { useConfirm } from './useConfirm';
-import { useToast } from './useToast';
+import { useConfirmedAction } from './useConfirmedAction';
 
 /** Asks first and shows the outcome in a toast. Resolves to whether the change was made. */
 type ChangeBlock = (student: Pick<PublicProfile, 'id' | 'nickname'>) => Promise<boolean>;
 
 function useChangeBlock(action: 'block' | 'unblock'): ChangeBlock {
 	const { t } = useTranslation('friends');
-	const confirm = useConfirm();
-	const { showToast, showErrorToast } = useToast();
+	const runConfirmedAction = useConfirmedAction();
 	const setBlocked = useSetBlocked();
 	const isBlocked = action === 'block';
 
-	return async ({ id, nickname }) => {
-		const isConfirmed = await confirm({
-			title: t(`dialogs.${action}.title`, { nickname }),
-			message: t(`dialogs.${action}.message`),
-			confirmLabel: t(`actions.${action}`),
-			icon: isBlocked ? 'account-cancel-outline' : 'account-check-outline',
-			isDestructive: isBlocked,
+	return ({ id, nickname }) =>
+		runConfirmedAction({
+			dialog: {
+				title: t(`dialogs.${action}.title`, { nickname }),
+				message: t(`dialogs.${action}.message`),
+				confirmLabel: t(`actions.${action}`),
+				icon: isBlocked ? 'account-cancel-outline' : 'account-check-outline',
+				isDestructive: isBlocked,
+			},
+			runAction: () => setBlocked.mutateAsync({ studentId: id, isBlocked }),
+			successMessage: t(`toasts.${action}`, { nickname }),
 		});
-		if (!isConfirmed) {
-			return false;
-		}
-		try {
-			await setBlocked.mutateAsync({ studentId: id, isBlocked });
-		} catch (error) {
-			showErrorToast(error);
-			return false;
-		}
-		showToast(t(`toasts.${action}`, { nickname }));
-		return true;
-	};
 }
 
 export function useBlockStudent(): ChangeBlock {

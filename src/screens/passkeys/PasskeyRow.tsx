@@ -4,16 +4,14 @@ import { StyleSheet } from 'react-native';
 import { type PasskeySummary, useDeletePasskey } from '../../api/passkeys';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useToast } from '../../hooks/useToast';
 import { spacing } from '../../theme';
 
 export function PasskeyRow({ passkey }: { passkey: PasskeySummary }): ReactElement {
 	const { t } = useTranslation('passkeys');
 	const { formatDate } = useFormatters();
-	const confirm = useConfirm();
-	const { showToast, showErrorToast } = useToast();
+	const runConfirmedAction = useConfirmedAction();
 	const deletePasskey = useDeletePasskey();
 	const name = t(`platforms.${passkey.platform}`);
 	const date = formatDate(passkey.createdAt);
@@ -21,19 +19,18 @@ export function PasskeyRow({ passkey }: { passkey: PasskeySummary }): ReactEleme
 		? t('lastUsed', { date: formatDate(passkey.lastUsedAt) })
 		: t('neverUsed');
 
-	async function removePasskey(): Promise<void> {
-		const isConfirmed = await confirm({
-			title: t('remove.title'),
-			message: t('remove.message'),
-			confirmLabel: t('remove.confirm'),
-			icon: 'key-remove',
-			isDestructive: true,
+	function removePasskey(): Promise<boolean> {
+		return runConfirmedAction({
+			dialog: {
+				title: t('remove.title'),
+				message: t('remove.message'),
+				confirmLabel: t('remove.confirm'),
+				icon: 'key-remove',
+				isDestructive: true,
+			},
+			runAction: () => deletePasskey.mutateAsync(passkey.id),
+			successMessage: t('remove.done'),
 		});
-		if (isConfirmed) {
-			await deletePasskey
-				.mutateAsync(passkey.id)
-				.then(() => showToast(t('remove.done')), showErrorToast);
-		}
 	}
 
 	return (
