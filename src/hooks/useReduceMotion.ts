@@ -1,7 +1,6 @@
-import { useContext } from 'react';
-import { ReduceMotionContext } from '../providers/ReduceMotionProvider';
+import { useAppTheme } from '../theme';
 
 /** Whether the system asks for fades in place of movement. */
 export function useReduceMotion(): boolean {
-	return useContext(ReduceMotionContext);
+	return useAppTheme().shouldReduceMotion;
 }

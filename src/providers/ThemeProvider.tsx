@@ -1,7 +1,7 @@
 import { ThemeProvider as NavigationThemeProvider } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
-import { darkTheme, lightTheme } from '../theme';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { createTheme } from '../theme';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
@@ -13,10 +13,27 @@ interface ThemeProviderProps {
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
 	const systemScheme = useColorScheme();
 	const scheme = appearance === 'system' ? systemScheme : appearance;
-
-	return (
-		<NavigationThemeProvider value={scheme === 'dark' ? darkTheme : lightTheme}>
-			{children}
-		</NavigationThemeProvider>
+	const shouldReduceMotion = useSystemReduceMotion();
+	const theme = useMemo(
+		() => createTheme(scheme === 'dark', shouldReduceMotion),
+		[scheme, shouldReduceMotion],
 	);
+
+	return <NavigationThemeProvider value={theme}>{children}</NavigationThemeProvider>;
+}
+
+function useSystemReduceMotion(): boolean {
+	const [isEnabled, setIsEnabled] = useState(false);
+
+	useEffect(() => {
+		AccessibilityInfo.isReduceMotionEnabled().then((isInitiallyEnabled) => {
+			if (isInitiallyEnabled) {
+				setIsEnabled(true);
+			}
+		});
+		const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
+		return () => subscription.remove();
+	}, []);
+
+	return isEnabled;
 }

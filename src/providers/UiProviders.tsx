@@ -3,11 +3,10 @@ import { I18nextProvider } from 'react-i18next';
 import { createI18n, selectLanguage } from '../i18n';
 import { OverlayProvider } from './OverlayProvider';
 import { usePreferences } from './PreferencesProvider';
-import { ReduceMotionProvider } from './ReduceMotionProvider';
 import { useServices } from './ServicesProvider';
 import { ThemeProvider } from './ThemeProvider';
 
-/** Language, theme, motion setting, toast and dialog: what every component may rely on. */
+/** Language, theme, toast and dialog: what every component may rely on. */
 export function UiProviders({ children }: PropsWithChildren): ReactElement {
 	const { locale } = useServices();
 	const { language, appearance } = usePreferences();
@@ -19,9 +18,7 @@ export function UiProviders({ children }: PropsWithChildren): ReactElement {
 	return (
 		<I18nextProvider i18n={i18n}>
 			<ThemeProvider appearance={appearance}>
-				<ReduceMotionProvider>
-					<OverlayProvider>{children}</OverlayProvider>
-				</ReduceMotionProvider>
+				<OverlayProvider>{children}</OverlayProvider>
 			</ThemeProvider>
 		</I18nextProvider>
 	);

@@ -4,6 +4,8 @@ import { fontFamilies } from './typography';
 
 export interface AppTheme extends Theme {
 	colors: Theme['colors'] & Colors;
+	/** Part of the theme because screen options can read the theme, but cannot call hooks. */
+	shouldReduceMotion: boolean;
 }
 
 const fonts: Theme['fonts'] = {
@@ -13,17 +15,15 @@ const fonts: Theme['fonts'] = {
 	heavy: { fontFamily: fontFamilies.extraBold, fontWeight: 'normal' },
 };
 
-export const lightTheme: AppTheme = {
-	dark: false,
-	fonts,
-	colors: { ...lightColors, notification: lightColors.badge },
-};
-
-export const darkTheme: AppTheme = {
-	dark: true,
-	fonts,
-	colors: { ...darkColors, notification: darkColors.badge },
-};
+export function createTheme(isDark: boolean, shouldReduceMotion: boolean): AppTheme {
+	const colors = isDark ? darkColors : lightColors;
+	return {
+		dark: isDark,
+		fonts,
+		colors: { ...colors, notification: colors.badge },
+		shouldReduceMotion,
+	};
+}
 
 export function useAppTheme(): AppTheme {
 	return useTheme() as AppTheme;

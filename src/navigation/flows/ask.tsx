@@ -2,7 +2,7 @@ import { AnswerAskScreen } from '../../screens/ask/AnswerAskScreen';
 import { AskAnswersScreen } from '../../screens/ask/AskAnswersScreen';
 import { AskScreen } from '../../screens/ask/AskScreen';
 import { CreateAskScreen } from '../../screens/ask/CreateAskScreen';
-import { modalOptions, Stack } from '../Stack';
+import { getModalOptions, Stack } from '../Stack';
 
 export type AskParamList = {
 	Ask: undefined;
@@ -15,12 +15,12 @@ export const askTabScreens = <Stack.Screen name="Ask" component={AskScreen} />;
 
 export const askScreens = (
 	<>
-		<Stack.Screen name="CreateAsk" component={CreateAskScreen} options={modalOptions} />
+		<Stack.Screen name="CreateAsk" component={CreateAskScreen} options={getModalOptions} />
 		<Stack.Screen name="AskAnswers" component={AskAnswersScreen} />
 		<Stack.Screen
 			name="AnswerAsk"
 			component={AnswerAskScreen}
-			options={modalOptions}
+			options={getModalOptions}
 			// Otherwise opening another Ask would reuse the screen and address its draft to another friend.
 			getId={({ params }) => params.askId}
 		/>

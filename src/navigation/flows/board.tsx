@@ -3,7 +3,7 @@ import { BoardScreen } from '../../screens/board/BoardScreen';
 import { BoardSearchScreen } from '../../screens/board/BoardSearchScreen';
 import { ComposePostScreen } from '../../screens/board/ComposePostScreen';
 import { PostScreen } from '../../screens/board/PostScreen';
-import { modalOptions, Stack } from '../Stack';
+import { getModalOptions, Stack } from '../Stack';
 
 export type BoardParamList = {
 	Board: undefined;
@@ -19,6 +19,6 @@ export const boardScreens = (
 	<>
 		<Stack.Screen name="BoardSearch" component={BoardSearchScreen} />
 		<Stack.Screen name="Post" component={PostScreen} getId={({ params }) => params.postId} />
-		<Stack.Screen name="ComposePost" component={ComposePostScreen} options={modalOptions} />
+		<Stack.Screen name="ComposePost" component={ComposePostScreen} options={getModalOptions} />
 	</>
 );

@@ -4,7 +4,7 @@ import { ChangeSchoolScreen } from '../../screens/settings/ChangeSchoolScreen';
 import { DeleteAccountScreen } from '../../screens/settings/DeleteAccountScreen';
 import { EditProfileScreen } from '../../screens/settings/EditProfileScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
-import { modalOptions, Stack } from '../Stack';
+import { getModalOptions, Stack } from '../Stack';
 
 export type SettingsParamList = {
 	Settings: undefined;
@@ -18,10 +18,10 @@ export type SettingsParamList = {
 export const settingsScreens = (
 	<>
 		<Stack.Screen name="Settings" component={SettingsScreen} />
-		<Stack.Screen name="EditProfile" component={EditProfileScreen} options={modalOptions} />
+		<Stack.Screen name="EditProfile" component={EditProfileScreen} options={getModalOptions} />
 		<Stack.Screen name="ChangeSchool" component={ChangeSchoolScreen} />
 		<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 		<Stack.Screen name="Passkeys" component={PasskeysScreen} />
-		<Stack.Screen name="PasskeyOffer" component={PasskeyOfferScreen} options={modalOptions} />
+		<Stack.Screen name="PasskeyOffer" component={PasskeyOfferScreen} options={getModalOptions} />
 	</>
 );

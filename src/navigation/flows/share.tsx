@@ -1,6 +1,6 @@
 import { ShareCardScreen } from '../../screens/share/ShareCardScreen';
 import type { CardColor } from '../../theme';
-import { modalOptions, Stack } from '../Stack';
+import { getModalOptions, Stack } from '../Stack';
 
 /** A vote has no field for its voter's gender or its hints, so the image cannot show them. */
 export type SharedContent =
@@ -12,5 +12,5 @@ export type ShareParamList = {
 };
 
 export const shareScreens = (
-	<Stack.Screen name="ShareCard" component={ShareCardScreen} options={modalOptions} />
+	<Stack.Screen name="ShareCard" component={ShareCardScreen} options={getModalOptions} />
 );
