@@ -10,12 +10,16 @@ import { FlipOnChange } from '../../components/FlipOnChange';
 import { NotEnoughCoinsSheet } from '../../components/NotEnoughCoinsSheet';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../providers/ServicesProvider';
 import { LetterTiles } from './LetterTiles';
 
 type Hints = ReceivedVote['hints'];
+
+/** Longer than a double tap, whose second press would otherwise buy a second letter. */
+const NEXT_LETTER_DELAY_MS = 600;
 
 export function HintPanel({ vote: { id, hints } }: { vote: ReceivedVote }): ReactElement {
 	const { t } = useTranslation('inbox', { keyPrefix: 'hints' });
@@ -24,6 +28,8 @@ export function HintPanel({ vote: { id, hints } }: { vote: ReceivedVote }): Reac
 	const isOnline = useIsOnline();
 	const purchase = useBuyVoteHint(id);
 	const [refusedPrice, setRefusedPrice] = useState<number | null>(null);
+	const letterCount = hints.nickname.letters.length;
+	const hasNewLetter = useDebouncedValue(letterCount, NEXT_LETTER_DELAY_MS) !== letterCount;
 
 	function buyHint(request: VoteHintRequest): void {
 		purchase.mutate(request, {
@@ -43,7 +49,7 @@ export function HintPanel({ vote: { id, hints } }: { vote: ReceivedVote }): Reac
 				aria-label={t(`${request.kind}.buy`, { price })}
 				size="small"
 				leading={<CoinIcon size={18} />}
-				disabled={!isOnline || purchase.isPending}
+				disabled={!isOnline || purchase.isPending || hasNewLetter}
 				isLoading={purchase.isPending && purchase.variables.kind === request.kind}
 				onPress={() => buyHint(request)}
 			/>
@@ -59,10 +65,7 @@ export function HintPanel({ vote: { id, hints } }: { vote: ReceivedVote }): Reac
 				</FlipOnChange>
 				<NicknameHintRow
 					hint={hints.nickname}
-					buyButton={renderBuyButton({
-						kind: 'nickname',
-						letterIndex: hints.nickname.letters.length,
-					})}
+					buyButton={renderBuyButton({ kind: 'nickname', letterIndex: letterCount })}
 				/>
 			</FieldGroup>
 			<NotEnoughCoinsSheet price={refusedPrice} onClose={() => setRefusedPrice(null)} />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildHints, buildReceivedVote } from '../../../test/factories/inbox';
 import { buildPoll } from '../../../test/factories/votes';
 import { createErrorResponse, failConnection, FakeApi } from '../../../test/fakeApi';
@@ -6,6 +6,8 @@ import { renderApp } from '../../../test/renderApp';
 
 const classButton = { name: 'Reveal the class for 30 coins' };
 const letterButton = { name: 'Reveal one letter for 100 coins' };
+
+afterEach(() => jest.useRealTimers());
 
 function buildVote(hints = {}) {
 	return buildReceivedVote({ id: 'vote-1', hints: buildHints(hints) });
@@ -57,6 +59,19 @@ test('a retried letter purchase names the same index', async () => {
 
 	await screen.findByLabelText('Letters so far: M, i');
 	expect(api.getRequests(route).map(({ body }) => body.letterIndex)).toEqual([1, 1]);
+});
+
+test('a double tap cannot buy a second letter', async () => {
+	const { api } = await renderVote();
+	api.setReply('POST /votes/{id}/hints/letter', { vote: buildVoteWithLetters(['M']), coins: 100 });
+	const button = await screen.findByRole('button', letterButton);
+	// Reading a `Response` body depends on the real ones.
+	jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+	fireEvent.press(button);
+	await screen.findByLabelText('Letters so far: M');
+
+	expect(await screen.findByRole('button', { ...letterButton, busy: false })).toBeDisabled();
 });
 
 test('no letter is offered after the last one', async () => {

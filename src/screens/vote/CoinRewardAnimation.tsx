@@ -26,7 +26,7 @@ interface CoinRewardAnimationProps {
 	onEnd(): void;
 }
 
-const DURATION_MS = 520;
+const DURATION_MS = 400;
 const LABEL_WIDTH = 84;
 const LABEL_HEIGHT = 40;
 

@@ -10,7 +10,10 @@ interface Slides {
 	previous?: ReactElement;
 }
 
-/** When its child's `key` changes, slides the previous child out and the new one in. */
+/**
+ * When its child's `key` changes, slides the previous child out and the new one in. Neither takes
+ * presses meanwhile, or the second press of a double tap would vote on the next poll.
+ */
 export function SlideTransition({ children }: { children: ReactElement }): ReactElement {
 	const [{ current, previous }, setSlides] = useState<Slides>({ current: children });
 	if (children !== current) {
@@ -18,7 +21,7 @@ export function SlideTransition({ children }: { children: ReactElement }): React
 	}
 
 	return (
-		<View style={styles.container}>
+		<View style={[styles.container, previous && styles.sliding]}>
 			{[previous, current].map(
 				(element) =>
 					element && (
@@ -57,7 +60,7 @@ function Slide({ initialOffset, isLeaving, onLeft, children }: SlideProps): Reac
 			easing: Easing.out(Easing.cubic),
 			useNativeDriver: true,
 		});
-		animation.start(({ finished }) => finished && isLeaving && notifyLeft());
+		animation.start(() => isLeaving && notifyLeft());
 		return () => animation.stop();
 	}, [isLeaving, offset]);
 
@@ -72,10 +75,7 @@ function Slide({ initialOffset, isLeaving, onLeft, children }: SlideProps): Reac
 			};
 
 	return (
-		<Animated.View
-			aria-hidden={isLeaving}
-			style={[StyleSheet.absoluteFill, isLeaving && styles.leaving, motionStyle]}
-		>
+		<Animated.View aria-hidden={isLeaving} style={[StyleSheet.absoluteFill, motionStyle]}>
 			{children}
 		</Animated.View>
 	);
@@ -83,5 +83,5 @@ function Slide({ initialOffset, isLeaving, onLeft, children }: SlideProps): Reac
 
 const styles = StyleSheet.create({
 	container: { flex: 1, overflow: 'hidden' },
-	leaving: { pointerEvents: 'none' },
+	sliding: { pointerEvents: 'none' },
 });
