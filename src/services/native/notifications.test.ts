@@ -48,6 +48,12 @@ test.each([
 	expect(notifee.displayNotification.mock.lastCall[0].body).toBe(expectedBody);
 });
 
+test('a notification has the default sound on iOS', async () => {
+	await notifications.displayNotification(NOTIFICATION);
+
+	expect(notifee.displayNotification.mock.lastCall[0].ios).toEqual({ sound: 'default' });
+});
+
 test('displays nothing without the permission', async () => {
 	checkNotifications.mockResolvedValueOnce({ status: 'blocked' });
 

@@ -19,6 +19,8 @@ function convertNotification({ id, channel, title, body, link }: LocalNotificati
 		title: escapeText(title),
 		body: escapeText(body ?? ''),
 		data: { link },
+		// iOS delivers a notification silently unless it names a sound.
+		ios: { sound: 'default' },
 		android: {
 			// NotificationChannels.kt creates the channels.
 			channelId: channel,
