@@ -1,17 +1,31 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 import {
 	type ColorName,
-	MAX_FONT_SCALE,
+	getMaxFontScale,
 	type TextVariant,
 	typography,
 	useAppTheme,
 } from '../theme';
+import { joinHangulSyllables } from '../utils/hangul';
 
 export interface AppTextProps extends TextProps {
 	variant?: TextVariant;
 	color?: ColorName;
 	align?: 'left' | 'center' | 'right';
+}
+
+/** Android breaks Korean after any syllable, and React Native has no prop to change that. */
+function applyHangulWordWrapping(props: TextProps): TextProps {
+	const { children, selectable } = props;
+	// Copied text would include the word joiners.
+	if (Platform.OS !== 'android' || typeof children !== 'string' || selectable) {
+		return props;
+	}
+	const joinedText = joinHangulSyllables(children);
+	return joinedText === children
+		? props
+		: { 'aria-label': children, ...props, children: joinedText };
 }
 
 export function AppText({
@@ -26,8 +40,8 @@ export function AppText({
 	return (
 		<Text
 			lineBreakStrategyIOS="hangul-word"
-			maxFontSizeMultiplier={MAX_FONT_SCALE}
-			{...textProps}
+			maxFontSizeMultiplier={getMaxFontScale(variant)}
+			{...applyHangulWordWrapping(textProps)}
 			style={[typography[variant], { color: colors[color], textAlign: align }, style]}
 		/>
 	);

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing, type TextVariant, type Tone } from '../theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -44,21 +45,25 @@ export function Row({
 	disabled,
 	...accessibilityProps
 }: RowProps): ReactElement {
+	const isLargeText = useIsLargeText();
+	const maxLineCount = numberOfLines && isLargeText ? numberOfLines * 2 : numberOfLines;
+	const contentStyle = [styles.content, isLargeText && styles.largeTextContent];
+
 	const content = (
 		<>
 			{leading}
-			{icon && <IconTile icon={icon} tone={tone} />}
+			{icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
 			<View style={styles.texts}>
 				{!!overline && (
 					<AppText variant="small" color="supportingText">
 						{overline}
 					</AppText>
 				)}
-				<View style={styles.titleLine}>
+				<View style={[styles.titleLine, isLargeText && styles.largeTextTitleLine]}>
 					<AppText
 						variant={titleVariant}
 						color={tone === 'error' ? 'errorText' : 'text'}
-						numberOfLines={numberOfLines}
+						numberOfLines={maxLineCount}
 						style={styles.title}
 					>
 						{title}
@@ -66,7 +71,7 @@ export function Row({
 					{titleAccessory}
 				</View>
 				{typeof subtitle === 'string' ? (
-					<AppText variant="small" color="supportingText" numberOfLines={numberOfLines}>
+					<AppText variant="small" color="supportingText" numberOfLines={maxLineCount}>
 						{subtitle}
 					</AppText>
 				) : (
@@ -78,19 +83,19 @@ export function Row({
 	);
 
 	return (
-		<View style={styles.row}>
+		<View style={[styles.row, isLargeText && styles.largeTextRow]}>
 			{onPress ? (
 				<PressableScale
 					{...accessibilityProps}
 					disabled={disabled}
 					isDimmed={disabled}
 					onPress={() => onPress()}
-					style={styles.content}
+					style={contentStyle}
 				>
 					{content}
 				</PressableScale>
 			) : (
-				<View {...accessibilityProps} style={styles.content}>
+				<View {...accessibilityProps} style={contentStyle}>
 					{content}
 				</View>
 			)}
@@ -117,4 +122,13 @@ const styles = StyleSheet.create({
 	texts: { flex: 1 },
 	titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 	title: { flexShrink: 1 },
+	// Wide actions wrap onto a line of their own instead of squeezing the text.
+	largeTextRow: {
+		flexWrap: 'wrap',
+		justifyContent: 'flex-end',
+		rowGap: 0,
+		paddingVertical: spacing.sm,
+	},
+	largeTextContent: { minWidth: '60%' },
+	largeTextTitleLine: { flexWrap: 'wrap', rowGap: 0 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getHitSlop, radii, spacing, useAppTheme } from '../theme';
+import { getHitSlop, MAX_COMPACT_FONT_SCALE, radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { PressableScale } from './PressableScale';
@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string>({
 							variant="smallStrong"
 							color={isSelected ? 'text' : 'supportingText'}
 							align="center"
+							maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
 							style={styles.label}
 						>
 							{option.label}

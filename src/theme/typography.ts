@@ -1,4 +1,5 @@
 import type { TextStyle } from 'react-native';
+import { clampNumber } from '../utils/numbers';
 
 /** Each weight is its own family: Android resolves an asset font by file name, not by `fontWeight`. */
 export const fontFamilies = {
@@ -28,3 +29,12 @@ export const MAX_FONT_SCALE = 2;
 
 /** Limit for text in bars and badges, which cannot wrap or scroll. */
 export const MAX_COMPACT_FONT_SCALE = 1.25;
+
+/** Above this size in dp, an ordinary word is wider than a card on a narrow phone. */
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Body text doubles; headings grow less, as they do in the text styles of iOS and Android. */
+export function getMaxFontScale(variant: TextVariant): number {
+	const scale = MAX_SCALED_FONT_SIZE / typography[variant].fontSize;
+	return clampNumber(scale, 1, MAX_FONT_SCALE);
+}

@@ -55,6 +55,11 @@ export function ReceivedRequestCard({ student, onSelect }: ReceivedRequestCardPr
 
 const styles = StyleSheet.create({
 	card: { gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: 0 },
-	buttons: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-	button: { flex: 1 },
+	buttons: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		gap: spacing.sm,
+		paddingHorizontal: spacing.lg,
+	},
+	button: { flexGrow: 1, minWidth: '40%' },
 });

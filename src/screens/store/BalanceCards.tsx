@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CoinIcon } from '../../components/CoinIcon';
 import { PrimeCoinIcon } from '../../components/PrimeCoinIcon';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { formatNumber } from '../../i18n/formatters';
 import { spacing } from '../../theme';
@@ -14,6 +15,7 @@ export function BalanceCards(): ReactElement {
 	const { t } = useTranslation('store');
 	const { coins, primeCoins } = useCurrentUser();
 	const isSmallScreen = useIsSmallScreen();
+	const isLargeText = useIsLargeText();
 	const balances = [
 		{ currency: 'coin', count: coins, CurrencyIcon: CoinIcon },
 		{ currency: 'prime', count: primeCoins, CurrencyIcon: PrimeCoinIcon },
@@ -22,7 +24,7 @@ export function BalanceCards(): ReactElement {
 	return (
 		<View style={styles.cards}>
 			{balances.map(({ currency, count, CurrencyIcon }) => (
-				<Card key={currency} style={styles.card}>
+				<Card key={currency} style={[styles.card, isLargeText && styles.fullWidthCard]}>
 					<View
 						accessible
 						aria-label={t(`amounts.${currency}`, { count })}
@@ -45,8 +47,9 @@ export function BalanceCards(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	cards: { flexDirection: 'row', gap: spacing.md },
+	cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 	card: { flex: 1, padding: 0 },
+	fullWidthCard: { minWidth: '100%' },
 	content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
 	compactContent: { gap: spacing.sm, padding: spacing.md },
 	texts: { flex: 1 },

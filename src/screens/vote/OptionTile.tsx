@@ -34,7 +34,7 @@ export function OptionTile({
 	const isSlow = useDebouncedValue(isSelected, SPINNER_DELAY_MS) && isSelected;
 
 	return (
-		<View ref={tileRef} collapsable={false} style={styles.cell}>
+		<View ref={tileRef} collapsable={false} style={[styles.cell, { width: layout.minColumnWidth }]}>
 			<PressableScale
 				{...pressableProps}
 				aria-label={friend.nickname}
@@ -72,8 +72,7 @@ export function OptionTile({
 }
 
 const styles = StyleSheet.create({
-	// More than a third and less than half of the row, so that the tiles wrap in pairs.
-	cell: { flexGrow: 1, width: '40%' },
+	cell: { flexGrow: 1 },
 	tile: {
 		flexGrow: 1,
 		alignItems: 'center',

@@ -62,7 +62,13 @@ export function PollCard({ poll, layout, onReward }: PollCardProps): ReactElemen
 				</View>
 				<View style={styles.question}>
 					<Emoji emoji={poll.question.emoji} size={layout.emojiSize} />
-					<AppText role="heading" color="onPrimary" align="center" style={layout.questionStyle}>
+					<AppText
+						role="heading"
+						variant={layout.questionVariant}
+						color="onPrimary"
+						align="center"
+						style={layout.questionStyle}
+					>
 						{questionText}
 					</AppText>
 				</View>
@@ -90,7 +96,7 @@ export function PollCard({ poll, layout, onReward }: PollCardProps): ReactElemen
 							disabled={!isOnline}
 							isLoading={pendingReplacement === replacement}
 							onPress={() => !isBusy && replacePoll(replacement)}
-							style={styles.button}
+							style={[styles.button, { width: layout.minColumnWidth }]}
 						/>
 					))}
 				</View>
@@ -108,6 +114,6 @@ const styles = StyleSheet.create({
 	progress: { alignItems: 'center', gap: 6, paddingTop: spacing.xs },
 	question: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.md },
 	options: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP },
-	buttons: { flexDirection: 'row', gap: GRID_GAP, marginTop: GRID_GAP },
-	button: { flex: 1 },
+	buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP, marginTop: GRID_GAP },
+	button: { flexGrow: 1 },
 });

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useVotingState, type VotingState } from '../../api/votes';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { CoinReward } from './CoinRewardAnimation';
 import { CooldownView } from './CooldownView';
 import { DisclosureLink } from './DisclosureLink';
 import { NeedsFriendsView } from './NeedsFriendsView';
 import { PollCard } from './PollCard';
-import { selectPollLayout } from './pollLayouts';
+import { largeTextLayout, selectPollLayout } from './pollLayouts';
 import { PollSkeleton } from './PollSkeleton';
 import { SlideTransition } from './SlideTransition';
 
@@ -20,6 +21,7 @@ interface VotingViewProps {
 /** Shows the poll, the cooldown or the request for more friends, and slides from one to the next. */
 export function VotingView({ onReward }: VotingViewProps): ReactElement {
 	const query = useVotingState();
+	const isLargeText = useIsLargeText();
 	const [availableHeight, setAvailableHeight] = useState(Infinity);
 	useRefetchOnFocus(query);
 
@@ -30,7 +32,7 @@ export function VotingView({ onReward }: VotingViewProps): ReactElement {
 					<PollCard
 						key={state.question.id}
 						poll={state}
-						layout={selectPollLayout(availableHeight)}
+						layout={isLargeText ? largeTextLayout : selectPollLayout(availableHeight)}
 						onReward={onReward}
 					/>
 				);

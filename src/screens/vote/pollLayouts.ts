@@ -1,10 +1,13 @@
 import type { TextStyle, ViewStyle } from 'react-native';
-import { spacing, type TextVariant, typography } from '../../theme';
+import { spacing, type TextVariant } from '../../theme';
 
 export interface PollLayout {
 	padding: number;
 	emojiSize: number;
-	questionStyle: TextStyle;
+	questionVariant: TextVariant;
+	questionStyle?: TextStyle;
+	/** Of the row. Tiles and buttons grow from it, so 40% makes them wrap in pairs. */
+	minColumnWidth: `${number}%`;
 	optionStyle: ViewStyle;
 	avatarSize: number;
 	nicknameVariant: TextVariant;
@@ -15,7 +18,8 @@ export interface PollLayout {
 const large: PollLayout = {
 	padding: spacing.lg,
 	emojiSize: 76,
-	questionStyle: typography.headline,
+	questionVariant: 'headline',
+	minColumnWidth: '40%',
 	optionStyle: { minHeight: 102 },
 	avatarSize: 44,
 	nicknameVariant: 'bodyStrong',
@@ -26,7 +30,8 @@ const large: PollLayout = {
 const medium: PollLayout = {
 	...large,
 	emojiSize: 56,
-	questionStyle: { ...typography.title, lineHeight: 30 },
+	questionVariant: 'title',
+	questionStyle: { lineHeight: 30 },
 	optionStyle: { minHeight: 80 },
 	avatarSize: 34,
 };
@@ -34,13 +39,18 @@ const medium: PollLayout = {
 const small: PollLayout = {
 	padding: spacing.md,
 	emojiSize: 40,
-	questionStyle: { ...typography.title, fontSize: 20, lineHeight: 25 },
+	questionVariant: 'title',
+	questionStyle: { fontSize: 20, lineHeight: 25 },
+	minColumnWidth: '40%',
 	optionStyle: { minHeight: 52, flexDirection: 'row', justifyContent: 'flex-start' },
 	avatarSize: 28,
 	nicknameVariant: 'smallStrong',
 	nicknameAlign: 'left',
 	buttonSize: 'small',
 };
+
+/** One column, in a card that scrolls. */
+export const largeTextLayout: PollLayout = { ...small, minColumnWidth: '100%', avatarSize: 36 };
 
 /** The largest layout whose card, with a three-line question, fits `availableHeight` unscrolled. */
 export function selectPollLayout(availableHeight: number): PollLayout {
