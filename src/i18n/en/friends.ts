@@ -86,7 +86,7 @@ export const friends = {
 	},
 	toasts: {
 		send: 'Request sent to {{nickname}}',
-		cancel: 'Request cancelled',
+		cancel: 'Request canceled',
 		accept: 'You and {{nickname}} are now friends',
 		decline: 'Request declined',
 		remove: 'Removed {{nickname}}',

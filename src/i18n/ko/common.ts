@@ -50,7 +50,7 @@ export const common = {
 		explanation: '지금은 글쓰기, 투표, 채팅을 할 수 없어요. 읽기, 신고, 차단은 계속 할 수 있어요.',
 		reason: '사유',
 		ends: '해제 시점',
-		untilLifted: '관리자가 해제할 때',
+		untilLifted: '운영자가 해제할 때',
 		appeal: '잘못된 조치 같다면 이 주소로 알려 주세요: {{supportEmail}}',
 	},
 	loadError: {

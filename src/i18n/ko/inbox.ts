@@ -1,5 +1,5 @@
 export const inbox = {
-	sections: { recent: '새로 받은 투표', earlier: '지난 투표' },
+	sections: { recent: '새로 받은 표', earlier: '지난 표' },
 	unread: '읽지 않음',
 	markAllRead: '{{count}}개 모두 읽음으로 표시',
 	voter: { f: '여학생', m: '남학생', x: '누군가' },
@@ -10,7 +10,7 @@ export const inbox = {
 		withoutTopQuestion: '친구들이 나를 떠올렸어요',
 	},
 	empty: {
-		title: '아직 받은 투표가 없어요',
+		title: '아직 받은 표가 없어요',
 		message: '친구가 나를 뽑으면 여기에 도착해요. 친구가 많을수록 내 이름이 더 자주 나와요.',
 		action: '친구 추가하기',
 	},
@@ -19,18 +19,18 @@ export const inbox = {
 		shortTitle: '누굴까요?',
 		pickedBy: { f: '여학생이 뽑았어요', m: '남학생이 뽑았어요', x: '누군가 뽑았어요' },
 		offline: '힌트를 열려면 인터넷 연결이 필요해요.',
-		authenticity: '모든 투표는 우리 학교의 진짜 친구가 보낸 거예요.',
+		authenticity: '모든 표는 우리 학교의 진짜 친구가 보낸 거예요.',
 		share: '이 칭찬 자랑하기',
 		anonymity: '익명은 어떻게 지켜지나요?',
 		help: '도움 받기',
-		removedTitle: '더 이상 볼 수 없는 투표예요',
-		removedAction: '받은 투표로 돌아가기',
+		removedTitle: '더 이상 볼 수 없는 표예요',
+		removedAction: '받은 표로 돌아가기',
 	},
 	hints: {
 		title: '힌트',
 		free: '무료',
 		opened: '열림',
-		unavailable: '이 투표에는 없는 힌트예요',
+		unavailable: '이 표에는 없는 힌트예요',
 		grade: { label: '학년', value: '{{grade}}학년' },
 		class: {
 			label: '반',

@@ -13,7 +13,7 @@ export const interests = {
 	send: {
 		title: '관심 보내기',
 		description: '익명으로 보내요 · 프라임 전용',
-		preview: '{{nickname}}님에게는 이렇게만 보여요.',
+		preview: '{{nickname}} 님에게는 이렇게만 보여요.',
 		anonymousTitle: '내 이름은 보이지 않아요',
 		anonymousMessage: '우리 학년 가입자가 3명보다 적으면 학년도 숨겨요.',
 		limitTitle: '한 사람에게 일주일에 한 번',

@@ -11,12 +11,12 @@ export const vote = {
 		introduction: '내가 고른 친구에게 몇 분 뒤에 이름 없이 질문이 전달돼요.',
 		freeTitle: '내 성별과 학년',
 		freeMessage: '무료로 보여요. 학년은 같은 학년이 3명 이상일 때만 보여요.',
-		classTitle: '내 반',
+		classTitle: '내가 몇 반인지',
 		classMessage: '친구가 코인을 쓰면 보여요.',
 		nicknameTitle: '내 닉네임, 마지막 글자까지',
 		nicknameMessage: '친구가 코인을 쓸 때마다 한 글자씩 보여요.',
 		warning:
-			'친구가 적은 사람은 나인 걸 눈치챌 수 있어요. 둘 중 한 명이 차단하면 내 투표가 사라져서 티가 날 수도 있어요.',
+			'친구가 적은 사람은 나인 걸 눈치챌 수 있어요. 둘 중 한 명이 차단하면 내가 보낸 표가 사라져서 티가 날 수도 있어요.',
 		acknowledge: '알겠어요',
 		sendVote: '투표 보내기',
 	},
@@ -25,7 +25,7 @@ export const vote = {
 		titleWithoutFriends: '친구 {{count}}명부터 시작해요',
 		message: '같은 학교 친구가 {{count}}명이 되면 투표가 열려요.',
 		addFriends: '친구 추가하기',
-		shareInvite: '초대 링크 보내기',
+		shareInvite: '초대 링크 공유',
 	},
 	cooldown: {
 		title: '라운드 완료 🎉',
@@ -34,7 +34,7 @@ export const vote = {
 		earnedCoins: '{{count}}코인 획득',
 		startRound: '다음 라운드 시작하기',
 		whileYouWait: '기다리는 동안',
-		newVotes_other: '새로 받은 투표 {{count}}개',
+		newVotes_other: '새로 받은 표 {{count}}개',
 		newVotesMessage: '어떤 질문에 뽑혔는지 확인해요',
 		askTitle: '친구들에게 물어보기',
 		askMessage: '친구들이 익명으로 답해 줘요',
@@ -49,8 +49,8 @@ export const vote = {
 	},
 	suspended: {
 		title: '지금은 투표할 수 없어요',
-		message: '친구들은 계속 나를 뽑을 수 있고, 받은 투표도 볼 수 있어요.',
-		action: '받은 투표 보기',
+		message: '친구들은 계속 나를 뽑을 수 있고, 받은 표도 볼 수 있어요.',
+		action: '받은 표 보기',
 	},
 	notEnoughCoins: {
 		title: '코인이 부족해요',
