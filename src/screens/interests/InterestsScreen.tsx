@@ -7,11 +7,12 @@ import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import type { ScreenProps } from '../../navigation/types';
 import { radii } from '../../theme';
 import { InterestCard } from './InterestCard';
 
-export function InterestsScreen(): ReactElement {
-	const { t } = useTranslation('interests');
+export function InterestsScreen({ navigation }: ScreenProps<'Interests'>): ReactElement {
+	const { t } = useTranslation(['interests', 'friends']);
 	const query = useReceivedInterests();
 	const hasInterests = getItems(query.data).length > 0;
 
@@ -30,7 +31,16 @@ export function InterestsScreen(): ReactElement {
 					</Skeleton>
 				}
 				empty={
-					<EmptyState emoji="💌" color="rose" title={t('emptyTitle')} message={t('emptyMessage')} />
+					<EmptyState
+						emoji="💌"
+						color="rose"
+						title={t('emptyTitle')}
+						message={t('emptyMessage')}
+						action={{
+							label: t('friends:list.emptyAction'),
+							onPress: () => navigation.popTo('Friends', { section: 'discover' }),
+						}}
+					/>
 				}
 			/>
 		</Screen>
