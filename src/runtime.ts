@@ -11,7 +11,7 @@ import { migrateDatabase } from './storage/database';
 import { loadPreferences, type Preferences } from './storage/preferences';
 import { persistQueryCache } from './storage/queryCache';
 import { type AppStore, createAppStore, type ThunkDependencies } from './store';
-import { selectIsSignedIn } from './store/sessionSlice';
+import { selectIsSignedIn, sessionExpired } from './store/sessionSlice';
 import { clearSession, restoreSession } from './store/sessionThunks';
 
 /** The objects that live as long as the app does. */
@@ -31,6 +31,7 @@ export async function startRuntime(services: Services, { apiUrl }: AppConfig): P
 			readData(unauthorizedApi.POST('/auth/refresh', { body: { refreshToken } })),
 		onSessionExpired: (): void => {
 			void store.dispatch(clearSession());
+			store.dispatch(sessionExpired());
 		},
 	});
 	const queryClient = createQueryClient();

@@ -7,7 +7,10 @@ import { Button } from '../../components/Button';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { GradientFill } from '../../components/GradientFill';
 import { HallnoteMark } from '../../components/HallnoteMark';
+import { Notice } from '../../components/Notice';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectHasSessionExpired } from '../../store/sessionSlice';
 import { spacing } from '../../theme';
 import { PasskeySignInButton } from './PasskeySignInButton';
 import { WelcomeNotes } from './WelcomeNotes';
@@ -17,7 +20,8 @@ const FULL_LAYOUT_MIN_HEIGHT = 780;
 const TWO_NOTES_MIN_HEIGHT = 620;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
-	const { t } = useTranslation(['auth', 'common']);
+	const { t } = useTranslation(['auth', 'common', 'errors']);
+	const hasSessionExpired = useAppSelector(selectHasSessionExpired);
 	const insets = useSafeAreaInsets();
 	const { height } = useSafeAreaFrame();
 	const isCompact = height < FULL_LAYOUT_MIN_HEIGHT;
@@ -39,7 +43,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 					<AppText role="heading" variant={isCompact ? 'headline' : 'display'} color="onPrimary">
 						{t('welcome.title')}
 					</AppText>
-					<AppText color="onPrimary">{t('welcome.message')}</AppText>
+					{hasSessionExpired ? (
+						<Notice tone="warning" icon="logout" message={t('errors:codes.unauthenticated')} />
+					) : (
+						<AppText color="onPrimary">{t('welcome.message')}</AppText>
+					)}
 				</View>
 				<View style={styles.actions}>
 					<Button
