@@ -19,6 +19,8 @@ const purchaseLabels = {
 	failed: 'Failed',
 	cancelled: 'Cancelled',
 	unavailable: 'Unavailable',
+	unreachable: 'Store unreachable',
+	unresponsive: 'No response',
 };
 const notificationLabels = { denied: 'Not asked yet', granted: 'Allowed', blocked: 'Blocked' };
 

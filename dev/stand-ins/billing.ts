@@ -1,7 +1,15 @@
 import type { BillingService, BillingStatus } from '../../src/services/billing';
 import type { ToolsClient } from '../toolsClient';
 
-export const purchaseResults = ['active', 'pending', 'failed', 'cancelled', 'unavailable'] as const;
+export const purchaseResults = [
+	'active',
+	'pending',
+	'failed',
+	'cancelled',
+	'unavailable',
+	'unreachable',
+	'unresponsive',
+] as const;
 export type PurchaseResult = (typeof purchaseResults)[number];
 
 /** The store's pending and active subscriptions, by account ID. */
@@ -35,6 +43,12 @@ export function createBillingStandIn({
 		if (purchaseResult === 'unavailable') {
 			return { state: 'unavailable' };
 		}
+		if (purchaseResult === 'unreachable') {
+			throw new Error('The billing stand-in is set to unreachable');
+		}
+		if (purchaseResult === 'unresponsive') {
+			return new Promise(() => {});
+		}
 		const status = subscriptions[accountId];
 		const hasLapsed = status?.state === 'active' && new Date(status.renewsAt) < new Date();
 		return status && !hasLapsed ? status : { state: 'inactive', price };
@@ -53,7 +67,9 @@ export function createBillingStandIn({
 			case 'cancelled':
 				return { state: 'inactive', price };
 			case 'unavailable':
-				return { state: 'unavailable' };
+			case 'unreachable':
+			case 'unresponsive':
+				return getStatus(accountId);
 		}
 	}
 

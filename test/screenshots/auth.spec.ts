@@ -24,3 +24,17 @@ test('sign-in', async ({ openApp, seed }) => {
 	await phone.getByText(phone.t('errors:codes.incorrect_code')).waitFor();
 	await captureScreen(phone, 'incorrect code');
 });
+
+test('expired session', async ({ openApp, seed, database }) => {
+	const phone = await openApp(seed.students.sora);
+	await database.query('delete from sessions');
+	await phone.restartApp();
+	await phone.getByText(phone.t('errors:codes.unauthenticated')).waitFor();
+	await captureScreen(phone);
+});
+
+for (const state of ['loading', 'error'] as const) {
+	test(`account ${state}`, async ({ openApp, seed }) => {
+		await captureScreen(await openApp(seed.students.sora, { forcedStates: { '/me': state } }));
+	});
+}

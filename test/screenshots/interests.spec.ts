@@ -1,4 +1,6 @@
 import { openFriendList, openInterestSheet } from '../e2e/support/primeSteps';
+import { buildNotification } from '../factories/notifications';
+import { buildPage } from '../factories/pagination';
 import { captureScreen, test } from './support/fixtures';
 
 test('received', async ({ openApp, seed }) => {
@@ -22,3 +24,15 @@ test('send', async ({ openApp, seed, database }) => {
 	await phone.tapButton(phone.t('interests:send.submit', { price: 10 }));
 	await captureScreen(phone, 'opted-out');
 });
+
+for (const state of ['empty', 'loading', 'error'] as const) {
+	test(state, async ({ openApp, seed }) => {
+		const notifications = buildPage([buildNotification({ kind: 'interest', isRead: true })]);
+		const phone = await openApp(seed.students.sora, {
+			forcedStates: { '/interests': state, '/notifications': notifications },
+		});
+		await phone.tapButton(new RegExp(`^${phone.t('header.notifications')}(,|$)`));
+		await phone.page.getByRole('button', { name: phone.t('time.justNow') }).click();
+		await captureScreen(phone);
+	});
+}

@@ -59,3 +59,28 @@ test('suspended', async ({ openApp, seed }) => {
 	await phone.tapButton(phone.t('store:history.link'));
 	await captureScreen(phone, 'history-loading');
 });
+
+for (const [name, purchaseResult] of [
+	['loading', 'unresponsive'],
+	['unreachable', 'unreachable'],
+] as const) {
+	test(name, async ({ openApp, createStudent }) => {
+		const phone = await openApp(await createStudent(), { purchaseResult });
+		await openStore(phone);
+		await captureScreen(phone);
+	});
+}
+
+test('refused', async ({ openApp, createStudent }) => {
+	const phone = await openApp(await createStudent());
+	await phone.page.route('**/billing/receipt', (route) =>
+		route.fulfill({
+			status: 422,
+			json: { code: 'invalid_receipt', message: 'Forced by the test' },
+		}),
+	);
+	await openStore(phone);
+	await phone.tapButton(/₩/);
+	await phone.getByText(phone.t('store:states.refused.title')).waitFor();
+	await captureScreen(phone);
+});
