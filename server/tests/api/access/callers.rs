@@ -2,12 +2,11 @@ use sqlx::PgPool;
 
 use super::{fixture::Fixture, rules::Caller, runner::assert_rules};
 use crate::{
-    blocks::block_student,
+    blocks::helpers::block_student,
     deletion::helpers::{AnonymousText, request_deletion},
-    interests::helpers::grant_prime_with_coins,
     leaks::view::View,
     support::{MIGRATOR, TestUser},
-    verifications::{school_change::start_school_change, submit_id_photo},
+    verifications::helpers::{start_school_change, submit_id_photo},
 };
 
 /// Also asserts that the requests that succeed neither return nor change an item of the school.
@@ -104,7 +103,7 @@ async fn blocked_student_reaches_only_the_anonymous_items_of_the_blockers(pool: 
 async fn schoolmate_reaches_no_private_item(pool: PgPool) {
     let fixture = Fixture::new(pool).await;
     let schoolmate = fixture.app.create_student("Sora").await;
-    grant_prime_with_coins(&fixture.app, &schoolmate, 10).await;
+    fixture.app.grant_prime_with_coins(&schoolmate, 10).await;
 
     assert_rules(&fixture, Some(&schoolmate), Caller::Schoolmate).await;
 }
@@ -113,7 +112,7 @@ async fn schoolmate_reaches_no_private_item(pool: PgPool) {
 async fn student_of_another_school_reaches_no_item(pool: PgPool) {
     let fixture = Fixture::new(pool).await;
     let outsider = fixture.app.create_student_of_another_school("Sora").await;
-    grant_prime_with_coins(&fixture.app, &outsider, 10).await;
+    fixture.app.grant_prime_with_coins(&outsider, 10).await;
 
     assert_school_isolation(&fixture, &outsider, Caller::OtherSchoolStudent).await;
 }

@@ -12,18 +12,18 @@ use crate::{
     billing::helpers::{STORE_KEY, build_claims, encode_store_public_key, sign_claims},
     board::helpers::{
         Authorship::{Anonymous, Named},
-        create_comment, create_post, create_post_with, get_id,
+        create_comment, create_post, create_post_with,
     },
-    chat::{open_thread, send_text},
-    friends::send_request,
-    interests::helpers::{deliver_interest, grant_prime_with_coins},
+    chat::helpers::{open_thread, send_text},
+    friends::helpers::send_request,
+    interests::helpers::deliver_interest,
     moderation::helpers::suspend_author,
     notifications::helpers::insert_notifications,
     passkeys::helpers::{Authenticator, register_passkey},
     reports::helpers::{Target, create_report},
-    support::{ResponseExt, TestApp, TestUser},
-    uploads::upload_photo,
-    verifications::{create_applicant, submit_id_photo},
+    support::{ResponseExt, TestApp, TestUser, get_id},
+    uploads::helpers::upload_photo,
+    verifications::helpers::{create_applicant, submit_id_photo},
     votes::helpers::{cast_vote, create_friends},
 };
 
@@ -103,7 +103,7 @@ impl Fixture {
         let (app, student, friend) = (&self.app, &self.student, &self.friend);
         for voter in [student, friend] {
             create_friends(app, voter, 3).await;
-            grant_prime_with_coins(app, voter, 10).await;
+            app.grant_prime_with_coins(voter, 10).await;
         }
         app.grant_coins(student, 130).await;
         cast_vote(friend, student).await;

@@ -9,7 +9,7 @@ use super::{
 };
 use crate::{
     support::TestUser,
-    uploads::{build_file_part, images::generate_jpeg},
+    uploads::{helpers::build_file_part, images::generate_jpeg},
 };
 
 /// Asserts the outcome of every rule, and returns the bodies of all non-public operations.

@@ -3,7 +3,7 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
-    blocks::block_student,
+    blocks::helpers::block_student,
     support::{MIGRATOR, ResponseExt, TestUser},
 };
 

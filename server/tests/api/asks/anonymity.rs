@@ -4,10 +4,10 @@ use sqlx::PgPool;
 
 use super::{helpers::*, muted_senders::start_with_muted_sender};
 use crate::{
-    blocks::block_student,
-    board::helpers::{delete_user_row, get_id, move_to_another_school},
-    friends::remove_friend,
-    support::{MIGRATOR, ResponseExt, TestApp, TestUser},
+    blocks::helpers::block_student,
+    board::helpers::{delete_user_row, move_to_another_school},
+    friends::helpers::remove_friend,
+    support::{MIGRATOR, ResponseExt, TestApp, TestUser, get_id},
     votes::helpers::create_friends,
 };
 

@@ -5,9 +5,8 @@ use uuid::Uuid;
 
 use super::helpers::*;
 use crate::{
-    board::helpers::list_field,
-    friends::list_notification_kinds,
-    support::{MIGRATOR, ResponseExt},
+    notifications::helpers::list_notification_kinds,
+    support::{MIGRATOR, ResponseExt, list_field},
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -4,8 +4,7 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
-    board::helpers::get_id,
-    friends::list_notification_kinds,
+    notifications::helpers::list_notification_kinds,
     support::{MIGRATOR, ResponseExt},
 };
 

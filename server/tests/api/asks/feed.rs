@@ -4,10 +4,10 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
-    blocks::block_student,
-    board::helpers::{list_field, set_hidden},
-    friends::remove_friend,
-    support::{MIGRATOR, ResponseExt},
+    blocks::helpers::block_student,
+    board::helpers::set_hidden,
+    friends::helpers::remove_friend,
+    support::{MIGRATOR, ResponseExt, list_field},
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -139,7 +139,7 @@ async fn reported_ask_disappears_for_its_reporter_only(pool: PgPool) {
     let other_friend = app.create_friend(&owner, "Jun").await;
     let ask = create_ask(&owner).await;
 
-    insert_report(&app, &reporter, "ask", &ask).await;
+    app.insert_report(&reporter, "ask", &ask).await;
 
     assert_eq!(list_feed_ids(&reporter).await, json!([]));
     assert_eq!(list_feed_ids(&other_friend).await, json!([ask["id"]]));

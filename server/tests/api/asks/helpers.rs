@@ -3,10 +3,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::{
-    board::helpers::{get_id, list_field},
-    support::{ResponseExt, StudentOptions, TestApp, TestUser},
-};
+use crate::support::{ResponseExt, StudentOptions, TestApp, TestUser, get_id, list_field};
 
 pub const QUESTION: &str = "What was your first impression of me?";
 
@@ -139,18 +136,4 @@ pub fn get_answers_path(ask: &Value) -> String {
 
 pub fn get_answer_path(answer: &Value) -> String {
     format!("/answers/{}", get_id(answer))
-}
-
-pub async fn insert_report(app: &TestApp, reporter: &TestUser, target_type: &str, item: &Value) {
-    sqlx::query(
-        "insert into reports (reporter_id, target_type, target_id, reason, created_at)
-         values ($1, $2::report_target_type, $3, 'bullying', $4)",
-    )
-    .bind(reporter.id)
-    .bind(target_type)
-    .bind(get_id(item))
-    .bind(app.state.clock.now())
-    .execute(&app.pool)
-    .await
-    .unwrap();
 }

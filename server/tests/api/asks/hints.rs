@@ -4,8 +4,7 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
-    board::helpers::list_field,
-    support::{MIGRATOR, ResponseExt},
+    support::{MIGRATOR, ResponseExt, list_field},
     votes::helpers::get_coins,
 };
 

@@ -3,9 +3,8 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
-    board::helpers::{get_id, list_field},
     notifications::helpers::assert_notified,
-    support::{MIGRATOR, TestApp, TestUser},
+    support::{MIGRATOR, TestApp, TestUser, get_id, list_field},
 };
 
 /// Starts an app in which the first student has muted the second through one answer.
@@ -85,7 +84,7 @@ async fn mute_outlives_the_ask(pool: PgPool) {
 async fn sender_of_a_reported_answer_can_be_muted(pool: PgPool) {
     let (app, owner, sender) = start_with_friends(pool).await;
     let (_, answer) = create_answered_ask(&app, &owner, &sender).await;
-    insert_report(&app, &owner, "answer", &answer).await;
+    app.insert_report(&owner, "answer", &answer).await;
 
     mute_sender(&owner, &answer).await;
 

@@ -3,9 +3,8 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
-    board::helpers::{get_id, list_field},
     notifications::helpers::assert_notified,
-    support::{MIGRATOR, ResponseExt},
+    support::{MIGRATOR, ResponseExt, get_id, list_field},
 };
 
 /// Whether muting `word` hides an already delivered answer with `answer_text`.

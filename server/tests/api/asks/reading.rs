@@ -3,8 +3,8 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
-    board::helpers::{list_field, set_hidden},
-    support::{MIGRATOR, ResponseExt, TestUser},
+    board::helpers::set_hidden,
+    support::{MIGRATOR, ResponseExt, TestUser, list_field},
     votes::helpers::create_friends,
 };
 
@@ -99,7 +99,7 @@ async fn reported_answer_disappears_for_the_owner(pool: PgPool) {
     let (app, owner, author) = start_with_friends(pool).await;
     let (ask, answer) = create_answered_ask(&app, &owner, &author).await;
 
-    insert_report(&app, &owner, "answer", &answer).await;
+    app.insert_report(&owner, "answer", &answer).await;
 
     assert_answer_absent(&owner, &ask, &answer).await;
 }

@@ -3,10 +3,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::helpers::*;
-use crate::support::{MIGRATOR, ResponseExt};
-
-/// One grapheme cluster each: an emoji sequence, a Hangul syllable, and that syllable as jamo.
-const GRAPHEMES: [&str; 3] = ["👩🏽‍🚀", "한", "\u{1112}\u{1161}\u{11AB}"];
+use crate::support::{GRAPHEMES, MIGRATOR, ResponseExt};
 
 async fn assert_length_limits(
     min_length: usize,

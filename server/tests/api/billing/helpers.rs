@@ -27,7 +27,7 @@ pub fn encode_store_public_key() -> String {
 }
 
 /// Returns an app that trusts `STORE_KEY`, and one of its students.
-pub async fn create_billing_app(pool: PgPool) -> (TestApp, TestUser) {
+pub async fn start_with_billing(pool: PgPool) -> (TestApp, TestUser) {
     let app = TestApp::with_overrides(pool, |config, _| {
         config.billing_public_key = Some(encode_store_public_key());
     })

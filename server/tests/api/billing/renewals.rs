@@ -5,7 +5,7 @@ use serde_json::Value;
 use sqlx::PgPool;
 
 use super::helpers::{
-    build_claims, build_refund_claims, create_billing_app, get_prime_status, submit_claims,
+    build_claims, build_refund_claims, get_prime_status, start_with_billing, submit_claims,
 };
 use crate::support::{MIGRATOR, TestApp, TestUser};
 
@@ -24,7 +24,7 @@ async fn run_job_after(app: &TestApp, duration: TimeDelta) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn renewal_changes_nothing_before_it_is_due(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     schedule_renewal(&app, &student).await;
 
     run_job_after(&app, TimeDelta::days(6)).await;
@@ -36,7 +36,7 @@ async fn renewal_changes_nothing_before_it_is_due(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn renewal_applies_before_the_current_week_ends(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     schedule_renewal(&app, &student).await;
 
     run_job_after(&app, TimeDelta::weeks(1) - TimeDelta::minutes(1)).await;
@@ -48,7 +48,7 @@ async fn renewal_applies_before_the_current_week_ends(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn concurrent_jobs_grant_each_account_once(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     let other_student = app.create_student("Jun").await;
     schedule_renewal(&app, &student).await;
     schedule_renewal(&app, &other_student).await;
@@ -64,7 +64,7 @@ async fn concurrent_jobs_grant_each_account_once(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn prime_lapses_without_a_receipt_and_its_coins_stay(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     submit_claims(&student, &build_claims(&app, &student, 0)).await;
 
     run_job_after(&app, TimeDelta::weeks(1)).await;
@@ -74,7 +74,7 @@ async fn prime_lapses_without_a_receipt_and_its_coins_stay(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn refunded_renewal_is_never_granted(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     let renewal_claims = schedule_renewal(&app, &student).await;
     submit_claims(&student, &build_refund_claims(&app, &renewal_claims)).await;
 

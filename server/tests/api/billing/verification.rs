@@ -3,8 +3,8 @@ use jsonwebtoken::{EncodingKey, Header};
 use sqlx::PgPool;
 
 use super::helpers::{
-    STORE_KEY, build_claims, create_billing_app, encode_store_public_key, generate_key_pair,
-    get_prime_status, post_receipt, sign_claims, submit_claims,
+    STORE_KEY, build_claims, encode_store_public_key, generate_key_pair, get_prime_status,
+    post_receipt, sign_claims, start_with_billing, submit_claims,
 };
 use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
 
@@ -16,7 +16,7 @@ async fn assert_refusal(student: &TestUser, receipt: &str) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn receipt_signed_by_another_key_is_refused(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     let claims = build_claims(&app, &student, 0);
 
     assert_refusal(&student, &sign_claims(&generate_key_pair(), &claims)).await;
@@ -24,7 +24,7 @@ async fn receipt_signed_by_another_key_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn hmac_receipt_keyed_with_the_public_key_is_refused(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     let key = EncodingKey::from_secret(encode_store_public_key().as_bytes()).unwrap();
     let claims = build_claims(&app, &student, 0);
     let receipt = jsonwebtoken::encode(&Header::default(), &claims, &key).unwrap();
@@ -34,7 +34,7 @@ async fn hmac_receipt_keyed_with_the_public_key_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn receipt_of_another_account_is_refused(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     let claims = build_claims(&app, &app.create_student("Jun").await, 0);
 
     assert_refusal(&student, &sign_claims(&STORE_KEY, &claims)).await;
@@ -42,7 +42,7 @@ async fn receipt_of_another_account_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn transaction_cannot_be_signed_again_for_a_second_account(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     let buyer = app.create_student("Jun").await;
     let mut claims = build_claims(&app, &buyer, 0);
     submit_claims(&buyer, &claims).await;
@@ -53,7 +53,7 @@ async fn transaction_cannot_be_signed_again_for_a_second_account(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn receipt_with_an_empty_period_is_refused(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     let mut claims = build_claims(&app, &student, 0);
     claims["expiresAt"] = claims["purchasedAt"].clone();
 
@@ -62,7 +62,7 @@ async fn receipt_with_an_empty_period_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn receipt_with_an_empty_transaction_id_is_refused(pool: PgPool) {
-    let (app, student) = create_billing_app(pool).await;
+    let (app, student) = start_with_billing(pool).await;
     let mut claims = build_claims(&app, &student, 0);
     claims["transactionId"] = "".into();
 

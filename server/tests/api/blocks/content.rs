@@ -1,12 +1,12 @@
 use sqlx::PgPool;
 
-use super::{block_student, unblock_student};
+use super::helpers::{block_student, unblock_student};
 use crate::{
     asks::helpers::create_ask,
     board::helpers::{Authorship, create_comment, create_post, start_board},
-    friends::list_notification_kinds,
-    inbox::helpers::{DeliveredVote, list_inbox_ids},
-    support::{MIGRATOR, TestApp},
+    inbox::helpers::DeliveredVote,
+    notifications::helpers::list_notification_kinds,
+    support::{MIGRATOR, TestApp, list_page_ids},
     votes::helpers::{cast_vote, create_friends, create_voter, post_vote},
 };
 
@@ -44,7 +44,7 @@ async fn unblock_restores_no_vote(pool: PgPool) {
 
     unblock_student(&target, &voter).await;
 
-    assert!(list_inbox_ids(&target.get_json("/inbox").await).is_empty());
+    assert!(list_page_ids(&target.get_json("/inbox").await).is_empty());
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -1,8 +1,8 @@
 use sqlx::PgPool;
 
-use super::{block_student, unblock_student};
+use super::helpers::{block_student, unblock_student};
 use crate::{
-    friends::{accept_request, create_pending_request, list_nicknames, send_request},
+    friends::helpers::{accept_request, create_pending_request, list_nicknames, send_request},
     support::{MIGRATOR, ResponseExt, TestApp},
 };
 

@@ -5,10 +5,9 @@ use sqlx::PgPool;
 use super::helpers::{
     Authorship::{Anonymous, Named},
     build_comment_request, create_comment, create_post, delete_post, get_comment_path,
-    get_like_path, get_post_path, list_field, start_board, submit_comment, submit_edit,
-    submit_post,
+    get_like_path, get_post_path, start_board, submit_comment, submit_edit, submit_post,
 };
-use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
+use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser, list_field};
 
 async fn attempt_every_write(user: &TestUser, post: &Value) -> [TestResponse; 4] {
     [

@@ -7,12 +7,12 @@ use sqlx::PgPool;
 use super::helpers::{
     Authorship::{Anonymous, Named},
     create_comment, create_post, create_post_with, delete_user_row, get_comments_path,
-    get_like_path, get_post_path, list_comment_field, list_field, move_to_another_school,
-    start_board, submit_edit, submit_post,
+    get_like_path, get_post_path, list_comment_field, move_to_another_school, start_board,
+    submit_edit, submit_post,
 };
 use crate::{
-    blocks::block_student,
-    support::{MIGRATOR, ResponseExt, TestApp, TestUser},
+    blocks::helpers::block_student,
+    support::{MIGRATOR, ResponseExt, TestApp, TestUser, list_field},
 };
 
 /// An anonymous post, two anonymous comments and a like, all by `author`.

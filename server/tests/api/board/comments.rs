@@ -4,10 +4,10 @@ use sqlx::PgPool;
 
 use super::helpers::{
     Authorship::{Anonymous, Named},
-    build_comment_request, create_comment, create_post, delete_comment, get_comments_path, get_id,
-    list_comment_field, list_field, set_hidden, start_board, submit_comment,
+    build_comment_request, create_comment, create_post, delete_comment, get_comments_path,
+    list_comment_field, set_hidden, start_board, submit_comment,
 };
-use crate::support::{MIGRATOR, ResponseExt};
+use crate::support::{MIGRATOR, ResponseExt, get_id, list_field};
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn comments_are_paged_oldest_first(pool: PgPool) {

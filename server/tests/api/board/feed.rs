@@ -3,9 +3,9 @@ use sqlx::PgPool;
 
 use super::helpers::{
     Authorship::{Anonymous, Named},
-    create_post, create_post_with, list_field, start_board,
+    create_post, create_post_with, start_board,
 };
-use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
+use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser, list_field};
 
 async fn create_titled_posts(app: &TestApp, author: &TestUser, titles: &[&str]) {
     for title in titles {

@@ -4,7 +4,7 @@ use serde_json::{Value, json};
 use sqlx::{AssertSqlSafe, PgPool};
 use uuid::Uuid;
 
-use crate::support::{ResponseExt, TestApp, TestUser};
+use crate::support::{ResponseExt, TestApp, TestUser, get_id, list_field};
 
 #[derive(Clone, Copy, PartialEq)]
 pub enum Authorship {
@@ -90,10 +90,6 @@ pub async fn delete_comment(author: &TestUser, comment: &Value) {
     response.assert_status_success();
 }
 
-pub fn get_id(item: &Value) -> Uuid {
-    item["id"].as_str().unwrap().parse().unwrap()
-}
-
 pub fn get_post_path(post: &Value) -> String {
     format!("/posts/{}", get_id(post))
 }
@@ -108,13 +104,6 @@ pub fn get_comments_path(post: &Value) -> String {
 
 pub fn get_comment_path(comment: &Value) -> String {
     format!("/comments/{}", get_id(comment))
-}
-
-/// The value of `field` in each item of the page at `path`, as a JSON array.
-pub async fn list_field(viewer: &TestUser, path: &str, field: &str) -> Value {
-    let page = viewer.get_json(path).await;
-    let items = page["items"].as_array().unwrap();
-    items.iter().map(|item| item[field].clone()).collect()
 }
 
 pub async fn list_comment_field(viewer: &TestUser, post: &Value, field: &str) -> Value {

@@ -2,8 +2,8 @@ use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::helpers::{Authorship::Named, create_post, get_like_path, list_field, start_board};
-use crate::support::{MIGRATOR, ResponseExt};
+use super::helpers::{Authorship::Named, create_post, get_like_path, start_board};
+use crate::support::{MIGRATOR, ResponseExt, list_field};
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn like_is_counted_for_everyone_and_marked_for_its_sender_only(pool: PgPool) {

@@ -6,10 +6,7 @@ use super::helpers::{
     Authorship::Named, build_comment_request, create_comment, create_post, start_board,
     submit_comment, submit_post,
 };
-use crate::support::{MIGRATOR, ResponseExt};
-
-/// One grapheme cluster each: an emoji sequence, a Hangul syllable, and that syllable as jamo.
-const GRAPHEMES: [&str; 3] = ["👨‍👩‍👧‍👦", "한", "\u{1112}\u{1161}\u{11AB}"];
+use crate::support::{GRAPHEMES, MIGRATOR, ResponseExt};
 
 #[track_caller]
 fn assert_field_error(response: &TestResponse, expected_code: &str, expected_field: &str) {

@@ -7,8 +7,8 @@ use super::helpers::{
     submit_post,
 };
 use crate::{
-    support::{MIGRATOR, ResponseExt, TestApp, TestUser},
-    uploads::{download_photo, upload_photo},
+    support::{MIGRATOR, ResponseExt, TestApp, TestUser, collect_field},
+    uploads::helpers::{download_photo, upload_photo},
 };
 
 async fn insert_uploads(app: &TestApp, owner: &TestUser, upload_count: usize) -> Vec<String> {
@@ -16,8 +16,7 @@ async fn insert_uploads(app: &TestApp, owner: &TestUser, upload_count: usize) ->
 }
 
 fn get_photo_paths(post: &Value) -> Value {
-    let photos = post["photos"].as_array().unwrap();
-    photos.iter().map(|photo| photo["path"].clone()).collect()
+    collect_field(&post["photos"], "path")
 }
 
 async fn list_upload_paths(app: &TestApp, state: &str) -> Vec<String> {

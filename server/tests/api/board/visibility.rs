@@ -4,12 +4,12 @@ use sqlx::PgPool;
 use super::helpers::{
     Authorship::{Anonymous, Named},
     build_comment_request, create_comment, create_post, create_post_with, get_comment_path,
-    get_comments_path, get_id, get_like_path, get_post_path, list_comment_field, list_field,
-    move_to_another_school, set_hidden, start_board, submit_comment, submit_edit,
+    get_comments_path, get_like_path, get_post_path, list_comment_field, move_to_another_school,
+    set_hidden, start_board, submit_comment, submit_edit,
 };
 use crate::{
-    blocks::block_student,
-    support::{MIGRATOR, ResponseExt, TestApp, TestUser},
+    blocks::helpers::block_student,
+    support::{MIGRATOR, ResponseExt, TestApp, TestUser, list_field},
 };
 
 async fn create_dated_post(app: &TestApp, author: &TestUser) -> Value {
@@ -44,20 +44,6 @@ async fn assert_post_invisible(viewer: &TestUser, post: &Value) {
     for response in responses {
         response.assert_error(404, "not_found");
     }
-}
-
-async fn insert_report(app: &TestApp, reporter: &TestUser, target_type: &str, target: &Value) {
-    sqlx::query(
-        "insert into reports (reporter_id, target_type, target_id, reason, created_at)
-         values ($1, $2::report_target_type, $3, 'spam', $4)",
-    )
-    .bind(reporter.id)
-    .bind(target_type)
-    .bind(get_id(target))
-    .bind(app.state.clock.now())
-    .execute(&app.pool)
-    .await
-    .unwrap();
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -216,7 +202,7 @@ async fn reported_post_is_invisible_to_its_reporter(pool: PgPool) {
     let (app, author, reader) = start_board(pool).await;
     let post = create_dated_post(&app, &author).await;
 
-    insert_report(&app, &reader, "post", &post).await;
+    app.insert_report(&reader, "post", &post).await;
 
     assert_post_invisible(&reader, &post).await;
 }
@@ -228,7 +214,7 @@ async fn reported_comment_is_omitted_for_its_reporter_only(pool: PgPool) {
     let post = create_post(&app, &author, Named).await;
     let comment = create_comment(&app, &author, &post, Anonymous).await;
 
-    insert_report(&app, &reader, "comment", &comment).await;
+    app.insert_report(&reader, "comment", &comment).await;
 
     assert_eq!(list_comment_field(&reader, &post, "id").await, json!([]));
     assert_eq!(

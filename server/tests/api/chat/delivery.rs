@@ -8,8 +8,8 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{Conversation, build_photo_request, build_text_request, collect_field};
-use crate::support::{MIGRATOR, TestApp, TestSocket};
+use super::helpers::{Conversation, build_photo_request, build_text_request};
+use crate::support::{MIGRATOR, TestApp, TestSocket, collect_field};
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn recipient_gets_the_acknowledged_message_and_the_unread_count(pool: PgPool) {

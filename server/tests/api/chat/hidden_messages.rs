@@ -2,26 +2,13 @@ use hallnote_server::chat::set_message_hidden;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{Conversation, parse_id};
-use crate::support::{MIGRATOR, TestUser};
+use super::helpers::Conversation;
+use crate::support::{MIGRATOR, TestUser, get_id};
 
 async fn set_hidden(chat: &Conversation, message: &Value, is_hidden: bool) {
     let mut connection = chat.app.pool.acquire().await.unwrap();
-    let change = set_message_hidden(&mut connection, parse_id(message), is_hidden).await;
+    let change = set_message_hidden(&mut connection, get_id(message), is_hidden).await;
     change.unwrap().publish(&chat.app.state);
-}
-
-async fn insert_report(chat: &Conversation, message: &Value) {
-    sqlx::query(
-        "insert into reports (reporter_id, target_type, target_id, reason, created_at)
-         values ($1, 'message', $2, 'bullying', $3)",
-    )
-    .bind(chat.recipient.id)
-    .bind(parse_id(message))
-    .bind(chat.app.state.clock.now())
-    .execute(&chat.app.pool)
-    .await
-    .unwrap();
 }
 
 async fn assert_hidden_for(chat: &Conversation, viewer: &TestUser, mut message: Value) {
@@ -71,7 +58,9 @@ async fn reported_message_is_hidden_for_its_reporter_only(pool: PgPool) {
     let mut chat = Conversation::new(pool).await;
     let message = chat.send_text("hello").await;
 
-    insert_report(&chat, &message).await;
+    chat.app
+        .insert_report(&chat.recipient, "message", &message)
+        .await;
 
     assert_eq!(chat.fetch_messages(&chat.sender).await[0], message);
     assert_eq!(

@@ -1,14 +1,11 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{Conversation, collect_field};
-use crate::support::MIGRATOR;
+use super::helpers::Conversation;
+use crate::support::{MIGRATOR, collect_field};
 
 async fn fetch_page(pool: PgPool, message_count: usize, query: &str) -> Value {
-    let mut chat = Conversation::new(pool).await;
-    for _ in 0..message_count {
-        chat.send_text("hello").await;
-    }
+    let chat = Conversation::with_unread_messages(pool, message_count).await;
     chat.recipient
         .get_json(&chat.build_path(&format!("/messages{query}")))
         .await

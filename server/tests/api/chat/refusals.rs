@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{Conversation, build_text_request};
+use super::helpers::{Conversation, build_text_request};
 use crate::support::{MIGRATOR, TestApp};
 
 async fn assert_refused(chat: &Conversation, ack: &Value, expected_code: &str) {
@@ -83,7 +83,7 @@ async fn suspended_student_still_receives(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn former_friend_cannot_send(pool: PgPool) {
     let mut chat = Conversation::new(pool).await;
-    chat.delete_friendship().await;
+    chat.app.delete_friendships(&chat.sender).await;
 
     let ack = chat.send_text("hello").await;
 

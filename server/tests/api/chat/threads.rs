@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{Conversation, open_thread, send_text};
+use super::helpers::{Conversation, open_thread, send_text};
 use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
 
 async fn assert_thread_is_absent(chat: &Conversation, viewer: &TestUser) {
@@ -111,7 +111,7 @@ async fn unfriending_leaves_the_thread_read_only(pool: PgPool) {
     let mut chat = Conversation::new(pool).await;
     let message = chat.send_text("hello").await;
 
-    chat.delete_friendship().await;
+    chat.app.delete_friendships(&chat.sender).await;
 
     assert_eq!(
         chat.recipient.get_json(&chat.build_path("")).await["isReadOnly"],

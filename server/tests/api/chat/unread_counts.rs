@@ -1,16 +1,8 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::{Conversation, send_text};
+use super::helpers::{Conversation, send_text};
 use crate::support::{MIGRATOR, ResponseExt, TestUser};
-
-async fn create_unread_messages(pool: PgPool, message_count: usize) -> Conversation {
-    let mut chat = Conversation::new(pool).await;
-    for _ in 0..message_count {
-        chat.send_text("hello").await;
-    }
-    chat
-}
 
 async fn mark_read(chat: &Conversation, sequence_number: i64) -> Value {
     let body = json!({ "sequenceNumber": sequence_number });
@@ -27,7 +19,7 @@ async fn get_badge(student: &TestUser) -> Value {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn each_member_counts_only_the_others_messages(pool: PgPool) {
-    let chat = create_unread_messages(pool, 2).await;
+    let chat = Conversation::with_unread_messages(pool, 2).await;
 
     send_text(&chat.app, &chat.recipient, &chat.sender, "hi").await;
 
@@ -37,7 +29,7 @@ async fn each_member_counts_only_the_others_messages(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn messages_after_the_read_mark_stay_unread(pool: PgPool) {
-    let chat = create_unread_messages(pool, 3).await;
+    let chat = Conversation::with_unread_messages(pool, 3).await;
 
     mark_read(&chat, 2).await;
 
@@ -46,7 +38,7 @@ async fn messages_after_the_read_mark_stay_unread(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn older_read_mark_does_not_raise_the_count(pool: PgPool) {
-    let chat = create_unread_messages(pool, 3).await;
+    let chat = Conversation::with_unread_messages(pool, 3).await;
     mark_read(&chat, 3).await;
 
     assert_eq!(mark_read(&chat, 1).await["unreadCount"], 0);
@@ -54,7 +46,7 @@ async fn older_read_mark_does_not_raise_the_count(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn read_mark_reaches_the_readers_other_device(pool: PgPool) {
-    let chat = create_unread_messages(pool, 1).await;
+    let chat = Conversation::with_unread_messages(pool, 1).await;
     let mut tablet = chat.app.connect_second_device(&chat.recipient).await;
 
     mark_read(&chat, 1).await;
@@ -64,7 +56,7 @@ async fn read_mark_reaches_the_readers_other_device(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn sender_cannot_tell_that_a_message_was_read(pool: PgPool) {
-    let mut chat = create_unread_messages(pool, 1).await;
+    let mut chat = Conversation::with_unread_messages(pool, 1).await;
     let threads_before = chat.sender.get_json("/threads").await;
 
     mark_read(&chat, 1).await;

@@ -7,21 +7,21 @@ use crate::{
     asks::helpers::{
         create_ask, deliver_answer, mute_sender, send_answer, submit_ask, submit_muted_word,
     },
-    billing::helpers::{build_claims, create_billing_app, submit_claims},
-    blocks::block_student,
+    billing::helpers::{build_claims, start_with_billing, submit_claims},
+    blocks::helpers::block_student,
     board::helpers::{
         Authorship, build_comment_request, create_comment, create_post, create_post_with,
         get_like_path, submit_comment,
     },
-    chat::{build_photo_request, open_thread, send_text},
-    friends::{accept_request, send_request},
-    interests::helpers::{deliver_interest, grant_prime_with_coins},
+    chat::helpers::{build_photo_request, open_thread, send_text},
+    friends::helpers::{accept_request, send_request},
+    interests::helpers::deliver_interest,
     moderation::helpers::{list_verifications, submit_decision, submit_rejection},
     passkeys::helpers::{REGISTER_START_PATH, register_passkey},
     reports::helpers::{ModeratedSchool, Target, create_report},
     support::{ResponseExt, TestApp, TestUser},
-    uploads::upload_photo,
-    verifications::{create_applicant, submit_id_photo, verify_by_location},
+    uploads::helpers::upload_photo,
+    verifications::helpers::{create_applicant, submit_id_photo, verify_by_location},
     votes::helpers::{cast_vote, create_friends},
 };
 
@@ -34,7 +34,7 @@ pub const ANONYMOUS_TEXT: &str = "Written without a name";
 /// `author` has used every feature. `reporter` is the author's friend, and has received and
 /// reported the author's items.
 pub async fn create_school_with_activity(pool: PgPool) -> ModeratedSchool {
-    let (app, friend) = create_billing_app(pool).await;
+    let (app, friend) = start_with_billing(pool).await;
     let moderator = app.create_moderator(app.school_id).await;
     let author = create_applicant(&app).await;
 
@@ -170,7 +170,7 @@ async fn exchange_messages(app: &TestApp, author: &TestUser, friend: &TestUser) 
 async fn exchange_interests(app: &TestApp, author: &TestUser, friend: &TestUser) {
     submit_claims(author, &build_claims(app, author, 0)).await;
     deliver_interest(app, author, friend).await;
-    grant_prime_with_coins(app, friend, 10).await;
+    app.grant_prime_with_coins(friend, 10).await;
     deliver_interest(app, friend, author).await;
 }
 

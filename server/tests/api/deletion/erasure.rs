@@ -11,8 +11,8 @@ use crate::{
     inbox::helpers::DeliveredVote,
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, TestApp, TestUser},
-    uploads::count_objects,
-    verifications::school_change::change_school,
+    uploads::helpers::count_objects,
+    verifications::helpers::change_school,
     votes::helpers::{cast_vote, create_voter, list_option_ids},
 };
 

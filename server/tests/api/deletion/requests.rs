@@ -5,12 +5,12 @@ use super::helpers::{AnonymousText, request_deletion, run_erasure_jobs};
 use crate::{
     asks::helpers::{create_ask, start_with_friends},
     board::helpers::{Authorship, create_comment, create_post, start_board},
-    chat::send_text,
+    chat::helpers::send_text,
     moderation::helpers::list_verifications,
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt, TestApp, TestUser},
-    uploads::count_objects,
-    verifications::{create_applicant, submit_id_photo},
+    uploads::helpers::count_objects,
+    verifications::helpers::{create_applicant, submit_id_photo},
 };
 
 async fn get_preview(user: &TestUser) -> Value {

@@ -1,15 +1,15 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::fetch_export;
+use super::helpers::fetch_export;
 use crate::{
     asks::helpers::{
         buy_hint, create_answered_ask, create_ask, mute_sender, send_answer, start_with_friends,
     },
     board::helpers::{Authorship, create_comment, create_post, get_like_path},
-    friends::remove_friend,
+    friends::helpers::remove_friend,
     inbox::helpers::DeliveredVote,
-    interests::helpers::{deliver_interest, grant_prime_with_coins, send_interest},
+    interests::helpers::{deliver_interest, send_interest},
     reports::helpers::{Target, create_report},
     support::{MIGRATOR, TestApp},
     votes::helpers::{cast_vote, create_voter},
@@ -33,7 +33,7 @@ mod no_identity_on_the_wire {
             .assert_status_ok();
         let comment = create_comment(&app, author, &post, Authorship::Anonymous).await;
         create_report(recipient, Target::new("comment", &comment), "spam").await;
-        grant_prime_with_coins(&app, author, 10).await;
+        app.grant_prime_with_coins(author, 10).await;
         deliver_interest(&app, author, recipient).await;
         remove_friend(recipient, author).await;
 
@@ -91,7 +91,7 @@ mod no_timing_leak {
         let (author, friends) = create_voter(&app, 4).await;
         let recipient = &friends[0];
         let ask = create_ask(recipient).await;
-        grant_prime_with_coins(&app, &author, 10).await;
+        app.grant_prime_with_coins(&author, 10).await;
         let export_before = fetch_export(recipient).await;
 
         cast_vote(&author, recipient).await;

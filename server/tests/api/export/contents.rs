@@ -1,16 +1,16 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::fetch_export;
+use super::helpers::fetch_export;
 use crate::{
     asks::helpers::start_with_friends,
-    blocks::block_student,
-    chat::send_text,
+    blocks::helpers::block_student,
+    chat::helpers::send_text,
     deletion::activity::create_school_with_activity,
-    friends::{create_pending_request, decline_request},
+    friends::helpers::{create_pending_request, decline_request},
     support::{MIGRATOR, ResponseExt, TestApp},
-    uploads::download_photo,
-    verifications::{create_applicant, submit_id_photo},
+    uploads::helpers::download_photo,
+    verifications::helpers::{create_applicant, submit_id_photo},
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]

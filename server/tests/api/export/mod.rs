@@ -1,10 +1,3 @@
 mod anonymity;
 mod contents;
-
-use serde_json::Value;
-
-use crate::support::TestUser;
-
-async fn fetch_export(user: &TestUser) -> Value {
-    user.get_json("/me/export").await
-}
+mod helpers;

@@ -1,12 +1,13 @@
 use serde_json::Value;
 use sqlx::PgPool;
 
-use super::{
+use super::helpers::{
     accept_request, cancel_request, create_pending_request, decline_request, list_nicknames,
-    list_notification_kinds, send_request,
+    send_request,
 };
 use crate::{
-    blocks::{block_student, unblock_student},
+    blocks::helpers::{block_student, unblock_student},
+    notifications::helpers::list_notification_kinds,
     support::{MIGRATOR, ResponseExt, TestApp, TestUser},
 };
 

@@ -1,6 +1,6 @@
 use sqlx::PgPool;
 
-use super::{list_nicknames, remove_friend};
+use super::helpers::{list_nicknames, remove_friend};
 use crate::support::{MIGRATOR, TestApp};
 
 #[sqlx::test(migrator = "MIGRATOR")]

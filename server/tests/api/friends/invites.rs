@@ -1,7 +1,7 @@
 use sqlx::PgPool;
 
 use crate::{
-    blocks::block_student,
+    blocks::helpers::block_student,
     support::{MIGRATOR, ResponseExt, TestApp, TestUser},
 };
 

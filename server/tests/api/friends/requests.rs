@@ -1,11 +1,13 @@
 use futures_util::future::join_all;
 use sqlx::PgPool;
 
-use super::{
-    accept_request, cancel_request, create_pending_request, list_nicknames,
-    list_notification_kinds, send_request,
+use super::helpers::{
+    accept_request, cancel_request, create_pending_request, list_nicknames, send_request,
 };
-use crate::support::{MIGRATOR, ResponseExt, TestApp};
+use crate::{
+    notifications::helpers::list_notification_kinds,
+    support::{MIGRATOR, ResponseExt, TestApp},
+};
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn request_is_listed_for_both_students(pool: PgPool) {

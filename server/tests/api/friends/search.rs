@@ -1,7 +1,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{create_pending_request, list_nicknames};
+use super::helpers::{create_pending_request, list_nicknames};
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 async fn search_among(app: &TestApp, nicknames: &[&str], encoded_query: &str) -> Vec<String> {

@@ -1,8 +1,8 @@
 use sqlx::PgPool;
 
-use super::{create_pending_request, decline_request, list_nicknames};
+use super::helpers::{create_pending_request, decline_request, list_nicknames};
 use crate::{
-    blocks::block_student,
+    blocks::helpers::block_student,
     support::{MIGRATOR, StudentOptions, TestApp},
 };
 

@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use crate::{
-    support::{TestApp, TestUser},
+    support::{TestApp, TestUser, list_page_ids},
     votes::helpers::{cast_vote, create_friends},
 };
 
@@ -25,7 +25,7 @@ impl DeliveredVote {
         let target = create_friends(app, &voter, 4).await.remove(0);
         cast_vote(&voter, &target).await;
         app.deliver_anonymous_items();
-        let id = list_inbox_ids(&target.get_json("/inbox").await)[0];
+        let id = list_page_ids(&target.get_json("/inbox").await)[0];
         Self { id, voter, target }
     }
 
@@ -64,12 +64,4 @@ impl DeliveredVote {
     fn build_path(&self, suffix: &str) -> String {
         format!("/votes/{}{suffix}", self.id)
     }
-}
-
-pub fn list_inbox_ids(page: &Value) -> Vec<Uuid> {
-    let votes = page["items"].as_array().unwrap();
-    votes
-        .iter()
-        .map(|vote| vote["id"].as_str().unwrap().parse().unwrap())
-        .collect()
 }

@@ -2,9 +2,9 @@ use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::helpers::{DeliveredVote, list_inbox_ids};
+use super::helpers::DeliveredVote;
 use crate::{
-    support::{MIGRATOR, ResponseExt, TestApp},
+    support::{MIGRATOR, ResponseExt, TestApp, list_page_ids},
     votes::helpers::{cast_votes, get_coins},
 };
 
@@ -142,7 +142,7 @@ async fn fifty_concurrent_purchases_on_ten_votes_never_overdraw(pool: PgPool) {
     cast_votes(&voter, &target, 9).await;
     app.deliver_anonymous_items();
     app.grant_coins(&target, 100).await;
-    let vote_ids = list_inbox_ids(&target.get_json("/inbox").await);
+    let vote_ids = list_page_ids(&target.get_json("/inbox").await);
 
     let paths = vote_ids
         .iter()

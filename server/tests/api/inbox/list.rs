@@ -4,9 +4,9 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::helpers::{DeliveredVote, list_inbox_ids};
+use super::helpers::DeliveredVote;
 use crate::{
-    support::{MIGRATOR, ResponseExt, TestApp},
+    support::{MIGRATOR, ResponseExt, TestApp, list_page_ids},
     votes::helpers::{cast_vote, cast_votes, create_voter},
 };
 
@@ -34,7 +34,7 @@ async fn inbox_lists_the_newest_vote_first(pool: PgPool) {
     app.deliver_anonymous_items();
 
     assert_eq!(
-        list_inbox_ids(&older_vote.target.get_json("/inbox").await)[1],
+        list_page_ids(&older_vote.target.get_json("/inbox").await)[1],
         older_vote.id
     );
 }
@@ -55,7 +55,7 @@ async fn pages_hold_every_vote_once(pool: PgPool) {
         .await;
 
     assert_eq!(last_page["nextCursor"], Value::Null);
-    let vote_ids = [list_inbox_ids(&first_page), list_inbox_ids(&last_page)].concat();
+    let vote_ids = [list_page_ids(&first_page), list_page_ids(&last_page)].concat();
     assert_eq!(vote_ids.len(), 24);
     assert_eq!(vote_ids.iter().collect::<HashSet<_>>().len(), 24);
 }

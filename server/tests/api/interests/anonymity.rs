@@ -5,13 +5,12 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::helpers::{
-    create_interest_app, deliver_interest, grant_prime_with_coins, post_interest, send_interest,
-};
+use super::helpers::{deliver_interest, post_interest, send_interest, start_with_prime_sender};
 use crate::{
     billing::helpers::get_prime_status,
-    blocks::block_student,
-    support::{MIGRATOR, ResponseExt, TestUser},
+    blocks::helpers::block_student,
+    profile::helpers::update_profile,
+    support::{MIGRATOR, ResponseExt, TestUser, get_id},
 };
 
 /// Every response through which a target learns of interests.
@@ -26,16 +25,12 @@ async fn list_interests(target: &TestUser) -> Vec<Value> {
     serde_json::from_value(target.get_json("/interests").await["items"].take()).unwrap()
 }
 
-async fn update_profile(student: &TestUser, changes: Value) {
-    student.patch("/me").json(&changes).await.assert_status_ok();
-}
-
 mod no_identity_on_the_wire {
     use super::*;
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn received_interest_holds_only_the_grade(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         app.create_student("Third").await;
         deliver_interest(&app, &sender, &target).await;
 
@@ -47,7 +42,7 @@ mod no_identity_on_the_wire {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn sender_never_holds_the_id_that_the_target_sees(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         let client_id = Uuid::new_v4();
         let response = post_interest(&sender, &target, client_id)
             .await
@@ -66,7 +61,7 @@ mod no_identity_on_the_wire {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn notification_names_only_the_interest(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
 
         deliver_interest(&app, &sender, &target).await;
 
@@ -80,7 +75,7 @@ mod no_timing_leak {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn target_sees_no_change_before_the_delivery(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         let views_before = read_target_views(&target).await;
         let mut socket = app.connect_socket(&target).await;
 
@@ -93,7 +88,7 @@ mod no_timing_leak {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn interest_and_notification_arrive_at_the_end_of_the_interval(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
 
         send_interest(&sender, &target).await.assert_status_ok();
         app.clock.advance_by(TimeDelta::seconds(230));
@@ -107,20 +102,16 @@ mod no_timing_leak {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn interests_of_one_interval_are_ordered_by_random_id(pool: PgPool) {
-        let (app, _, target) = create_interest_app(pool, 30).await;
+        let (app, _, target) = start_with_prime_sender(pool, 30).await;
         for index in 0..8 {
             let sender = app.create_student(&format!("Sender{index}")).await;
-            grant_prime_with_coins(&app, &sender, 10).await;
+            app.grant_prime_with_coins(&sender, 10).await;
             send_interest(&sender, &target).await.assert_status_ok();
             app.clock.advance_by(TimeDelta::seconds(10));
         }
         app.deliver_anonymous_items();
 
-        let interest_ids: Vec<Uuid> = list_interests(&target)
-            .await
-            .iter()
-            .map(|interest| interest["id"].as_str().unwrap().parse().unwrap())
-            .collect();
+        let interest_ids: Vec<Uuid> = list_interests(&target).await.iter().map(get_id).collect();
 
         assert_eq!(
             Vec::from_iter(interest_ids.iter().map(Uuid::get_version_num)),
@@ -135,7 +126,7 @@ mod no_leak_by_comparison {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn blocking_the_sender_changes_no_interest(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         app.insert_friendship(&sender, &target).await;
         deliver_interest(&app, &sender, &target).await;
         let views_before = read_target_views(&target).await;
@@ -147,12 +138,14 @@ mod no_leak_by_comparison {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn renaming_suspension_and_a_deletion_request_change_no_interest(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         app.create_student("Third").await;
         deliver_interest(&app, &sender, &target).await;
         let views_before = read_target_views(&target).await;
 
-        update_profile(&sender, json!({ "nickname": "Renamed" })).await;
+        update_profile(&sender, json!({ "nickname": "Renamed" }))
+            .await
+            .assert_status_ok();
         app.insert_suspension(&sender).await;
         app.set_status(&sender, "deleting").await;
 
@@ -161,7 +154,7 @@ mod no_leak_by_comparison {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn grade_hint_survives_a_change_of_school(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         app.create_student("Third").await;
         deliver_interest(&app, &sender, &target).await;
 
@@ -177,7 +170,7 @@ mod no_leak_by_comparison {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn grade_of_two_students_stays_hidden_when_a_third_joins(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         deliver_interest(&app, &sender, &target).await;
 
         app.create_student("Third").await;
@@ -187,7 +180,7 @@ mod no_leak_by_comparison {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn suspended_student_still_receives(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         app.insert_suspension(&target).await;
 
         deliver_interest(&app, &sender, &target).await;
@@ -201,7 +194,7 @@ mod nothing_fabricated_or_missold {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn only_the_target_receives_the_interest(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         let classmate = app.create_student("Third").await;
 
         deliver_interest(&app, &sender, &target).await;
@@ -212,8 +205,10 @@ mod nothing_fabricated_or_missold {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn interest_in_a_student_who_opted_out_costs_nothing(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
-        update_profile(&target, json!({ "acceptsInterest": false })).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
+        update_profile(&target, json!({ "acceptsInterest": false }))
+            .await
+            .assert_status_ok();
 
         let response = send_interest(&sender, &target).await;
 
@@ -224,11 +219,13 @@ mod nothing_fabricated_or_missold {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn paid_interest_is_delivered_despite_a_later_block_and_opt_out(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         send_interest(&sender, &target).await.assert_status_ok();
 
         block_student(&target, &sender).await;
-        update_profile(&target, json!({ "acceptsInterest": false })).await;
+        update_profile(&target, json!({ "acceptsInterest": false }))
+            .await
+            .assert_status_ok();
         app.deliver_anonymous_items();
 
         assert_eq!(list_interests(&target).await.len(), 1);
@@ -236,7 +233,7 @@ mod nothing_fabricated_or_missold {
 
     #[sqlx::test(migrator = "MIGRATOR")]
     async fn prime_reveals_nothing_more(pool: PgPool) {
-        let (app, sender, target) = create_interest_app(pool, 30).await;
+        let (app, sender, target) = start_with_prime_sender(pool, 30).await;
         deliver_interest(&app, &sender, &target).await;
         let views_before = read_target_views(&target).await;
 

@@ -1,35 +1,18 @@
 use axum_test::TestResponse;
-use hallnote_server::coins::ledger::{
-    CoinReason, Currency, NewCoinTransaction, apply_coin_transaction,
-};
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::{TestApp, TestUser};
 
-/// Gives `student` 7 days of Prime and `amount` Prime Coins.
-pub async fn grant_prime_with_coins(app: &TestApp, student: &TestUser, amount: i32) {
-    app.grant_prime(student).await;
-    let grant = NewCoinTransaction {
-        user_id: student.id,
-        amount,
-        currency: Currency::Prime,
-        reason: CoinReason::WeeklyGrant,
-        reference_id: None,
-        created_at: app.state.clock.now(),
-    };
-    let mut connection = app.pool.acquire().await.unwrap();
-    apply_coin_transaction(&mut connection, grant)
-        .await
-        .unwrap();
-}
-
 /// Returns an app, a sender with `prime_coins`, and a target. The two are the whole of grade 2.
-pub async fn create_interest_app(pool: PgPool, prime_coins: i32) -> (TestApp, TestUser, TestUser) {
+pub async fn start_with_prime_sender(
+    pool: PgPool,
+    prime_coins: i32,
+) -> (TestApp, TestUser, TestUser) {
     let app = TestApp::new(pool).await;
     let sender = app.create_student("Minseo").await;
-    grant_prime_with_coins(&app, &sender, prime_coins).await;
+    app.grant_prime_with_coins(&sender, prime_coins).await;
     let target = app.create_student("Yuna").await;
     (app, sender, target)
 }

@@ -4,9 +4,9 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::helpers::{create_interest_app, deliver_interest, post_interest, send_interest};
+use super::helpers::{deliver_interest, post_interest, send_interest, start_with_prime_sender};
 use crate::{
-    blocks::block_student,
+    blocks::helpers::block_student,
     support::{MIGRATOR, ResponseExt, TestApp},
 };
 
@@ -23,7 +23,7 @@ async fn assert_interest_count(app: &TestApp, expected_count: i64) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn interest_in_any_schoolmate_costs_10_prime_coins(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 30).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 30).await;
 
     let balances = send_interest(&sender, &target).await.expect_json();
 
@@ -33,7 +33,7 @@ async fn interest_in_any_schoolmate_costs_10_prime_coins(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn retries_succeed_and_charge_once(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 10).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 10).await;
     let client_id = Uuid::new_v4();
 
     let responses = join_all((0..4).map(|_| post_interest(&sender, &target, client_id))).await;
@@ -46,7 +46,7 @@ async fn retries_succeed_and_charge_once(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn concurrent_interests_in_one_target_send_one(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 30).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 30).await;
 
     join_all((0..4).map(|_| send_interest(&sender, &target))).await;
 
@@ -55,7 +55,7 @@ async fn concurrent_interests_in_one_target_send_one(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn second_interest_within_7_days_is_refused(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 30).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 30).await;
     send_interest(&sender, &target).await.assert_status_ok();
     app.clock
         .advance_by(TimeDelta::days(7) - TimeDelta::seconds(1));
@@ -68,7 +68,7 @@ async fn second_interest_within_7_days_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn second_interest_is_accepted_7_days_after_the_delivery(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 30).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 30).await;
     deliver_interest(&app, &sender, &target).await;
     app.clock.advance_by(TimeDelta::days(7));
     app.grant_prime(&sender).await;
@@ -80,7 +80,7 @@ async fn second_interest_is_accepted_7_days_after_the_delivery(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn lapsed_member_cannot_spend_prime_coins(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 30).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 30).await;
     app.clock.advance_by(TimeDelta::days(7));
 
     let response = send_interest(&sender, &target).await;
@@ -91,7 +91,7 @@ async fn lapsed_member_cannot_spend_prime_coins(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn balance_below_the_price_is_refused(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 9).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 9).await;
 
     let response = send_interest(&sender, &target).await;
 
@@ -101,7 +101,7 @@ async fn balance_below_the_price_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn suspended_member_cannot_send(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 30).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 30).await;
     app.insert_suspension(&sender).await;
 
     let response = send_interest(&sender, &target).await;
@@ -112,7 +112,7 @@ async fn suspended_member_cannot_send(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn target_must_be_another_visible_student_of_the_school(pool: PgPool) {
-    let (app, sender, blocker) = create_interest_app(pool, 30).await;
+    let (app, sender, blocker) = start_with_prime_sender(pool, 30).await;
     let blocked_student = app.create_student("Jun").await;
     block_student(&blocker, &sender).await;
     block_student(&sender, &blocked_student).await;

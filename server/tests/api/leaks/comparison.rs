@@ -6,13 +6,13 @@ use sqlx::PgPool;
 
 use super::scenario::{AUTHOR_NICKNAME, Scenario};
 use crate::{
-    blocks::block_student,
-    chat::send_text,
+    blocks::helpers::block_student,
+    chat::helpers::send_text,
     deletion::helpers::{AnonymousText, request_deletion},
-    friends::remove_friend,
+    friends::helpers::remove_friend,
     reports::helpers::{Target, create_report},
     support::{MIGRATOR, ResponseExt, TestUser},
-    verifications::school_change::{change_school, start_school_change},
+    verifications::helpers::{change_school, start_school_change},
 };
 
 /// Compares the recipient's view, without the lists of students, before and after `change`.

@@ -8,14 +8,13 @@ use super::view::View;
 use crate::{
     asks::helpers::{buy_hint, create_ask, get_answers_path, send_answer},
     board::helpers::{
-        Authorship, create_comment, create_post, create_post_with, get_comments_path, get_id,
-        list_field,
+        Authorship, create_comment, create_post, create_post_with, get_comments_path,
     },
-    interests::helpers::{deliver_interest, grant_prime_with_coins},
+    interests::helpers::deliver_interest,
     moderation::helpers::suspend_author,
     reports::helpers::{Target, submit_report},
-    support::{TestApp, TestUser},
-    uploads::upload_photo,
+    support::{TestApp, TestUser, get_id, list_field},
+    uploads::helpers::upload_photo,
     votes::helpers::{cast_vote, create_friends},
 };
 
@@ -83,7 +82,7 @@ impl Scenario {
             create_comment(app, sender, post, Authorship::Anonymous).await;
         }
 
-        grant_prime_with_coins(app, sender, 10).await;
+        app.grant_prime_with_coins(sender, 10).await;
         deliver_interest(app, sender, &self.recipient).await;
         publish_due_notifications(&app.state).await.unwrap();
     }

@@ -3,9 +3,9 @@ use sqlx::PgPool;
 
 use super::helpers::*;
 use crate::{
-    board::helpers::{list_comment_field, list_field},
+    board::helpers::list_comment_field,
     reports::helpers::{CONTENT_TYPES, ModeratedSchool, is_post_visible},
-    support::{MIGRATOR, ResponseExt},
+    support::{MIGRATOR, ResponseExt, list_field},
 };
 
 /// Returns the author's new `avatarUrl`.

@@ -2,10 +2,7 @@ use axum_test::TestResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::{
-    board::helpers::get_id,
-    support::{ResponseExt, TestUser},
-};
+use crate::support::{ResponseExt, TestUser, get_id};
 
 pub const SUSPENSION_REASON: &str = "Repeated bullying";
 

@@ -10,7 +10,7 @@ use super::helpers::{decide_case, list_actions};
 use crate::{
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt, TestApp},
-    verifications::{create_applicant, submit_id_photo},
+    verifications::helpers::{create_applicant, submit_id_photo},
 };
 
 async fn get_school_code(app: &TestApp) -> String {

@@ -6,7 +6,7 @@ use crate::{
     board::helpers::move_to_another_school,
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt},
-    verifications::{submit_id_photo, verify_by_location},
+    verifications::helpers::{submit_id_photo, verify_by_location},
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -4,10 +4,9 @@ use sqlx::PgPool;
 
 use super::helpers::suspend_author;
 use crate::{
-    board::helpers::list_field,
     reports::helpers::{ModeratedSchool, Target, create_report},
-    support::MIGRATOR,
-    verifications::{create_applicant, submit_id_photo},
+    support::{MIGRATOR, list_field},
+    verifications::helpers::{create_applicant, submit_id_photo},
 };
 
 /// Opens one case per reason, one second apart.

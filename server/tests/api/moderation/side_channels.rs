@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use super::helpers::*;
 use crate::{
     board::helpers::{delete_user_row, move_to_another_school},
-    friends::{list_nicknames, remove_friend},
+    friends::helpers::{list_nicknames, remove_friend},
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt},
 };

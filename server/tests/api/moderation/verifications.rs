@@ -5,8 +5,8 @@ use super::helpers::*;
 use crate::{
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt, TestUser},
-    uploads::{count_objects, download_photo},
-    verifications::{create_applicant, submit_id_photo},
+    uploads::helpers::{count_objects, download_photo},
+    verifications::helpers::{create_applicant, submit_id_photo},
 };
 
 /// Returns the applicant and the queue entry.

@@ -2,7 +2,7 @@ use sqlx::PgPool;
 
 use crate::{
     asks::helpers::{create_ask, send_answer},
-    interests::helpers::{grant_prime_with_coins, send_interest},
+    interests::helpers::send_interest,
     support::{MIGRATOR, TestApp, TestUser},
     votes::helpers::{cast_vote, create_voter},
 };
@@ -15,7 +15,7 @@ async fn start_with_undelivered_items(pool: PgPool) -> (TestApp, TestUser, TestU
     let app = TestApp::new(pool).await;
     let (author, mut friends) = create_voter(&app, 4).await;
     let recipient = friends.remove(0);
-    grant_prime_with_coins(&app, &author, 10).await;
+    app.grant_prime_with_coins(&author, 10).await;
     send_interest(&author, &recipient).await.assert_status_ok();
     send_answer(&author, &create_ask(&recipient).await, ANSWER_TEXT).await;
     cast_vote(&author, &recipient).await;
@@ -67,9 +67,8 @@ mod no_timing_leak {
 
     use super::*;
     use crate::{
-        board::helpers::list_field,
-        inbox::helpers::list_inbox_ids,
         notifications::helpers::{assert_notified, build_event, collect_published_events},
+        support::{list_field, list_page_ids},
         votes::helpers::cast_votes,
     };
 
@@ -108,7 +107,7 @@ mod no_timing_leak {
         cast_votes(&author, &recipient, 7).await;
         app.deliver_anonymous_items();
 
-        let ids = list_inbox_ids(&recipient.get_json("/notifications").await);
+        let ids = list_page_ids(&recipient.get_json("/notifications").await);
 
         assert_eq!(ids.len(), 10);
         assert!(ids.iter().rev().is_sorted());

@@ -1,10 +1,7 @@
 use hallnote_server::notifications::jobs::publish_due_notifications;
 use serde_json::{Value, json};
 
-use crate::{
-    board::helpers::list_field,
-    support::{TestApp, TestUser},
-};
+use crate::support::{TestApp, TestUser, list_field};
 
 pub async fn get_newest_notification(user: &TestUser) -> Value {
     user.get_json("/notifications").await["items"][0].take()
@@ -53,4 +50,12 @@ pub async fn insert_notifications(app: &TestApp, user: &TestUser, kind: &str, ro
     .execute(&app.pool)
     .await
     .unwrap();
+}
+
+pub async fn list_notification_kinds(app: &TestApp, student: &TestUser) -> Vec<String> {
+    sqlx::query_scalar("select kind::text from notifications where user_id = $1 order by 1")
+        .bind(student.id)
+        .fetch_all(&app.pool)
+        .await
+        .unwrap()
 }

@@ -8,10 +8,7 @@ use sqlx::PgPool;
 use super::helpers::{
     assert_notified, build_event, collect_published_events, insert_notifications,
 };
-use crate::{
-    board::helpers::list_field,
-    support::{MIGRATOR, TestApp, TestUser},
-};
+use crate::support::{MIGRATOR, TestApp, TestUser, list_field};
 
 async fn start_with_due_rows(pool: PgPool, row_count: i64) -> (TestApp, TestUser) {
     let app = TestApp::new(pool).await;

@@ -5,10 +5,10 @@ use sqlx::PgPool;
 use super::helpers::{get_newest_notification, get_unread_count, insert_notifications};
 use crate::{
     asks::helpers::{QUESTION, create_ask, start_with_friends},
-    board::helpers::{Authorship, create_comment, create_post, list_field, start_board},
-    friends::{accept_request, create_pending_request},
+    board::helpers::{Authorship, create_comment, create_post, start_board},
+    friends::helpers::{accept_request, create_pending_request},
     inbox::helpers::DeliveredVote,
-    support::{MIGRATOR, TestApp},
+    support::{MIGRATOR, TestApp, list_field},
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -5,9 +5,8 @@ use sqlx::PgPool;
 
 use super::helpers::{get_newest_notification, get_unread_count, insert_notifications};
 use crate::{
-    board::helpers::{get_id, list_field},
     inbox::helpers::DeliveredVote,
-    support::{MIGRATOR, ResponseExt, TestApp, TestUser},
+    support::{MIGRATOR, ResponseExt, TestApp, TestUser, get_id, list_field},
     votes::helpers::{cast_vote, create_voter},
 };
 

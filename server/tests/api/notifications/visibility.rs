@@ -6,14 +6,14 @@ use sqlx::PgPool;
 use super::helpers::assert_notified;
 use crate::{
     asks::helpers::{
-        create_answered_ask, create_ask, get_ask_path, insert_report, mute_sender,
-        start_with_friends, submit_muted_word,
+        create_answered_ask, create_ask, get_ask_path, mute_sender, start_with_friends,
+        submit_muted_word,
     },
-    blocks::block_student,
+    blocks::helpers::block_student,
     board::helpers::{Authorship, create_comment, create_post, set_hidden, start_board},
-    friends::{create_pending_request, remove_friend},
+    friends::helpers::{create_pending_request, remove_friend},
     inbox::helpers::DeliveredVote,
-    interests::helpers::{create_interest_app, deliver_interest},
+    interests::helpers::{deliver_interest, start_with_prime_sender},
     support::{MIGRATOR, TestApp, TestUser},
 };
 
@@ -82,7 +82,7 @@ async fn hidden_comment_does_not_notify(pool: PgPool) {
 async fn reported_comment_does_not_notify_its_reporter(pool: PgPool) {
     let (app, author, _, comment) = start_with_comment(pool, Authorship::Named).await;
 
-    insert_report(&app, &author, "comment", &comment).await;
+    app.insert_report(&author, "comment", &comment).await;
 
     assert_notified(&app, &author, None).await;
 }
@@ -137,7 +137,7 @@ async fn answer_ignores_a_block(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn interest_ignores_a_block(pool: PgPool) {
-    let (app, sender, target) = create_interest_app(pool, 10).await;
+    let (app, sender, target) = start_with_prime_sender(pool, 10).await;
     deliver_interest(&app, &sender, &target).await;
 
     block_student(&target, &sender).await;

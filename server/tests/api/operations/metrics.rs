@@ -5,7 +5,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::{
-    chat::send_text,
+    chat::helpers::send_text,
     support::{MIGRATOR, ResponseExt, TestApp},
 };
 

@@ -8,7 +8,7 @@ use crate::support::{MIGRATOR, ResponseExt, TestApp};
 const APPLE_PATH: &str = "/.well-known/apple-app-site-association";
 const ANDROID_PATH: &str = "/.well-known/assetlinks.json";
 
-async fn create_associated_app(pool: PgPool) -> TestApp {
+async fn start_with_associations(pool: PgPool) -> TestApp {
     TestApp::with_overrides(pool, |config, _| {
         config.apple_team_id = Some("ABCDE12345".into());
         config.android_certificate_fingerprints = vec![["fb"; 32].join(":").parse().unwrap()];
@@ -18,7 +18,7 @@ async fn create_associated_app(pool: PgPool) -> TestApp {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn apple_file_names_the_app_for_links_and_passkeys(pool: PgPool) {
-    let app = create_associated_app(pool).await;
+    let app = start_with_associations(pool).await;
 
     let body = app.server.get(APPLE_PATH).await.expect_json();
 
@@ -30,7 +30,7 @@ async fn apple_file_names_the_app_for_links_and_passkeys(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn android_file_names_the_package_and_its_certificate(pool: PgPool) {
-    let app = create_associated_app(pool).await;
+    let app = start_with_associations(pool).await;
 
     let body = app.server.get(ANDROID_PATH).await.expect_json();
 
@@ -50,7 +50,7 @@ async fn files_are_absent_without_their_settings(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn android_app_with_the_configured_certificate_signs_in(pool: PgPool) {
-    let app = create_associated_app(pool).await;
+    let app = start_with_associations(pool).await;
     let mut authenticator = register_passkey(&app.create_account().await).await;
 
     authenticator.origin = "android:apk-key-hash:-_v7-_v7-_v7-_v7-_v7-_v7-_v7-_v7-_v7-_v7-_s"

@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use super::helpers::{Authenticator, SIGN_IN_START_PATH, finish_sign_in, register_passkey};
 use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
 
-async fn create_passkey_app(pool: PgPool) -> (TestApp, TestUser, Authenticator) {
+async fn start_with_passkey(pool: PgPool) -> (TestApp, TestUser, Authenticator) {
     let app = TestApp::new(pool).await;
     let student = app.create_student("Yuna").await;
     let authenticator = register_passkey(&student).await;
@@ -15,7 +15,7 @@ async fn create_passkey_app(pool: PgPool) -> (TestApp, TestUser, Authenticator) 
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn passkey_signs_in_without_an_email(pool: PgPool) {
-    let (app, student, mut authenticator) = create_passkey_app(pool).await;
+    let (app, student, mut authenticator) = start_with_passkey(pool).await;
 
     let tokens = authenticator.sign_in(&app).await.expect_json();
 
@@ -30,7 +30,7 @@ async fn passkey_signs_in_without_an_email(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn sign_in_records_the_last_use(pool: PgPool) {
-    let (app, student, mut authenticator) = create_passkey_app(pool).await;
+    let (app, student, mut authenticator) = start_with_passkey(pool).await;
     app.clock.advance_by(TimeDelta::days(1));
 
     authenticator.sign_in(&app).await.assert_status_ok();
@@ -41,7 +41,7 @@ async fn sign_in_records_the_last_use(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn response_cannot_be_replayed(pool: PgPool) {
-    let (app, _, mut authenticator) = create_passkey_app(pool).await;
+    let (app, _, mut authenticator) = start_with_passkey(pool).await;
     let body = authenticator.answer_sign_in(&app).await;
     finish_sign_in(&app, &body).await.assert_status_ok();
 
@@ -52,7 +52,7 @@ async fn response_cannot_be_replayed(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn failed_attempt_consumes_the_challenge(pool: PgPool) {
-    let (app, _, mut authenticator) = create_passkey_app(pool).await;
+    let (app, _, mut authenticator) = start_with_passkey(pool).await;
     let body = authenticator.answer_sign_in(&app).await;
     let mut forged_body = body.clone();
     forged_body["credential"]["response"]["signature"] = "AAAA".into();
@@ -67,7 +67,7 @@ async fn failed_attempt_consumes_the_challenge(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn challenge_expires_after_5_minutes(pool: PgPool) {
-    let (app, _, mut authenticator) = create_passkey_app(pool).await;
+    let (app, _, mut authenticator) = start_with_passkey(pool).await;
     let body = authenticator.answer_sign_in(&app).await;
 
     app.clock.advance_by(TimeDelta::minutes(5));
@@ -79,7 +79,7 @@ async fn challenge_expires_after_5_minutes(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn lower_signature_counter_is_refused(pool: PgPool) {
-    let (app, _, mut authenticator) = create_passkey_app(pool).await;
+    let (app, _, mut authenticator) = start_with_passkey(pool).await;
     let earlier_body = authenticator.answer_sign_in(&app).await;
 
     authenticator.sign_in(&app).await.assert_status_ok();
@@ -91,7 +91,7 @@ async fn lower_signature_counter_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn response_from_another_origin_is_refused(pool: PgPool) {
-    let (app, _, mut authenticator) = create_passkey_app(pool).await;
+    let (app, _, mut authenticator) = start_with_passkey(pool).await;
 
     authenticator.origin = "https://other.hallnote.test".parse().unwrap();
 
@@ -103,7 +103,7 @@ async fn response_from_another_origin_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn user_handle_of_another_account_is_refused(pool: PgPool) {
-    let (app, _, mut authenticator) = create_passkey_app(pool).await;
+    let (app, _, mut authenticator) = start_with_passkey(pool).await;
 
     authenticator.user_id = app.create_student("Jun").await.id;
 
@@ -115,7 +115,7 @@ async fn user_handle_of_another_account_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn deleting_account_gets_no_session(pool: PgPool) {
-    let (app, student, mut authenticator) = create_passkey_app(pool).await;
+    let (app, student, mut authenticator) = start_with_passkey(pool).await;
     app.set_status(&student, "deleting").await;
     let session_count = app.count_rows("sessions").await;
 

@@ -2,7 +2,7 @@ use axum_test::TestResponse;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::create_student_without_profile;
+use super::helpers::create_student_without_profile;
 use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
 
 async fn check_nickname(user: &TestUser, nickname: &str) -> TestResponse {

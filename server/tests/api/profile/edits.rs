@@ -1,15 +1,11 @@
-use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
+use super::helpers::update_profile;
 use crate::{
     support::{MIGRATOR, ResponseExt, TestApp, TestUser},
-    uploads::{download_photo, upload_photo},
+    uploads::helpers::{download_photo, upload_photo},
 };
-
-async fn update_profile(student: &TestUser, changes: Value) -> TestResponse {
-    student.patch("/me").json(&changes).await
-}
 
 /// Returns the `Photo` of the new avatar.
 async fn set_avatar(student: &TestUser) -> Value {

@@ -2,10 +2,10 @@ use axum_test::TestResponse;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::create_student_without_profile;
+use super::helpers::create_student_without_profile;
 use crate::{
     support::{MIGRATOR, ResponseExt, TestApp, TestUser},
-    uploads::{download_photo, upload_photo},
+    uploads::helpers::{download_photo, upload_photo},
 };
 
 async fn create_profile(student: &TestUser, nickname: &str) -> TestResponse {

@@ -1,21 +1,3 @@
+mod helpers;
 mod relay;
 mod socket;
-
-use serde_json::json;
-
-use crate::support::{TestApp, TestUser};
-
-async fn sign_out(app: &TestApp, user: &TestUser) {
-    let now = app.state.clock.now();
-    let tokens = app
-        .state
-        .token_codec
-        .issue_tokens(user.id, user.session_id, 0, now)
-        .unwrap();
-    let body = json!({ "refreshToken": tokens.refresh_token });
-    app.server
-        .post("/auth/sign-out")
-        .json(&body)
-        .await
-        .assert_status_success();
-}

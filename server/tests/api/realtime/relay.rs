@@ -4,9 +4,9 @@ use hallnote_server::realtime::ServerEvent;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::sign_out;
+use super::helpers::sign_out;
 use crate::{
-    chat::{Conversation, build_longest_text},
+    chat::helpers::{Conversation, build_longest_text},
     support::{MIGRATOR, TestApp},
 };
 

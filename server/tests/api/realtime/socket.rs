@@ -3,7 +3,7 @@ use hallnote_server::realtime::ServerEvent;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::sign_out;
+use super::helpers::sign_out;
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 #[sqlx::test(migrator = "MIGRATOR")]

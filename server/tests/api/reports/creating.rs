@@ -5,11 +5,10 @@ use sqlx::PgPool;
 use super::helpers::*;
 use crate::{
     asks::helpers::mute_sender,
-    blocks::block_student,
-    board::helpers::list_field,
+    blocks::helpers::block_student,
     moderation::helpers::decide_case,
-    support::{MIGRATOR, ResponseExt},
-    verifications::school_change::change_school,
+    support::{MIGRATOR, ResponseExt, list_field},
+    verifications::helpers::change_school,
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]

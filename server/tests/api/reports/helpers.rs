@@ -6,9 +6,9 @@ use uuid::Uuid;
 
 use crate::{
     asks::helpers::{create_answered_ask, create_ask},
-    board::helpers::{Authorship, create_comment, create_post, get_id, get_post_path},
-    chat::send_text,
-    support::{ResponseExt, TestApp, TestUser},
+    board::helpers::{Authorship, create_comment, create_post, get_post_path},
+    chat::helpers::send_text,
+    support::{ResponseExt, TestApp, TestUser, get_id},
 };
 
 pub const CONTENT_TYPES: [&str; 5] = ["post", "comment", "ask", "answer", "message"];

@@ -13,7 +13,7 @@ use crate::{
     board::helpers::{create_post_with, delete_post, submit_edit},
     moderation::helpers::{decide_case, submit_lift, suspend_author},
     support::MIGRATOR,
-    uploads::{count_objects, download_photo, upload_photo},
+    uploads::helpers::{count_objects, download_photo, upload_photo},
 };
 
 /// Returns the post and the ID of its case.

@@ -2,7 +2,7 @@ use encoding_rs::EUC_KR;
 use hallnote_server::schools::import::{ImportSummary, import_schools};
 use sqlx::PgPool;
 
-use super::{HIFLD_FILE, KOREAN_FILE, PLAIN_FILE, import_text, list_stored_schools};
+use super::helpers::{HIFLD_FILE, KOREAN_FILE, PLAIN_FILE, import_text, list_stored_schools};
 use crate::support::MIGRATOR;
 
 /// Asserts that `variant` lists the same two schools as `original`.

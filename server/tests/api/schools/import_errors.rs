@@ -1,7 +1,7 @@
 use hallnote_server::schools::import::import_schools;
 use sqlx::PgPool;
 
-use super::{HIFLD_FILE, KOREAN_FILE, PLAIN_FILE, list_stored_schools};
+use super::helpers::{HIFLD_FILE, KOREAN_FILE, PLAIN_FILE, list_stored_schools};
 use crate::support::MIGRATOR;
 
 /// Asserts that importing `text` stores nothing and fails with `expected_message`.

@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use unicode_normalization::UnicodeNormalization;
 
-use super::import_text;
+use super::helpers::import_text;
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 const DIRECTORY: &str = "schoolCode,officeCode,name,kind,lat,lng,address

@@ -4,10 +4,11 @@ use chrono::TimeDelta;
 use hallnote_server::coins::ledger::{
     CoinReason, Currency, NewCoinTransaction, apply_coin_transaction,
 };
+use serde_json::Value;
 use sqlx::{AssertSqlSafe, PgPool};
 use uuid::Uuid;
 
-use super::{TestApp, TestUser};
+use super::{TestApp, TestUser, get_id};
 
 pub async fn insert_school(pool: &PgPool) -> Uuid {
     sqlx::query_scalar(
@@ -31,6 +32,29 @@ impl TestApp {
         )
         .bind(student.id)
         .bind(friend.id)
+        .bind(self.state.clock.now())
+        .execute(&self.pool)
+        .await
+        .unwrap();
+    }
+
+    pub async fn delete_friendships(&self, student: &TestUser) {
+        sqlx::query("delete from friendships where $1 in (user_id, friend_id)")
+            .bind(student.id)
+            .execute(&self.pool)
+            .await
+            .unwrap();
+    }
+
+    /// Hides `item` from `reporter`, without opening a case.
+    pub async fn insert_report(&self, reporter: &TestUser, target_type: &str, item: &Value) {
+        sqlx::query(
+            "insert into reports (reporter_id, target_type, target_id, reason, created_at)
+             values ($1, $2::report_target_type, $3, 'bullying', $4)",
+        )
+        .bind(reporter.id)
+        .bind(target_type)
+        .bind(get_id(item))
         .bind(self.state.clock.now())
         .execute(&self.pool)
         .await
@@ -83,12 +107,30 @@ impl TestApp {
             .unwrap();
     }
 
+    /// Gives `student` 7 days of Prime and `amount` Prime Coins.
+    pub async fn grant_prime_with_coins(&self, student: &TestUser, amount: i32) {
+        self.grant_prime(student).await;
+        self.credit_balance(student, amount, Currency::Prime, CoinReason::WeeklyGrant)
+            .await;
+    }
+
     pub async fn grant_coins(&self, student: &TestUser, amount: i32) {
+        self.credit_balance(student, amount, Currency::Coin, CoinReason::Vote)
+            .await;
+    }
+
+    async fn credit_balance(
+        &self,
+        student: &TestUser,
+        amount: i32,
+        currency: Currency,
+        reason: CoinReason,
+    ) {
         let transaction = NewCoinTransaction {
             user_id: student.id,
             amount,
-            currency: Currency::Coin,
-            reason: CoinReason::Vote,
+            currency,
+            reason,
             reference_id: None,
             created_at: self.state.clock.now(),
         };

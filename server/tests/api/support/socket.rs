@@ -16,15 +16,17 @@ pub struct TestSocket(TestWebSocket);
 impl TestApp {
     /// Opens a socket and waits until it is subscribed.
     pub async fn connect_socket(&self, user: &TestUser) -> TestSocket {
-        let mut socket = self.open_socket(&user.issue_access_token()).await;
-        socket.expect_event("connection:ready").await;
-        socket
+        self.connect_with_token(&user.issue_access_token()).await
     }
 
     /// Opens a socket in a new session of `user`.
     pub async fn connect_second_device(&self, user: &TestUser) -> TestSocket {
         let tokens = create_session(&self.state, user.id).await.unwrap();
-        let mut socket = self.open_socket(&tokens.access_token).await;
+        self.connect_with_token(&tokens.access_token).await
+    }
+
+    async fn connect_with_token(&self, access_token: &str) -> TestSocket {
+        let mut socket = self.open_socket(access_token).await;
         socket.expect_event("connection:ready").await;
         socket
     }

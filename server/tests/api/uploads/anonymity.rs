@@ -4,9 +4,10 @@ use hallnote_server::error::ErrorCode;
 use sqlx::PgPool;
 
 use super::{
-    attach_photo, download_image, download_photo,
+    helpers::{
+        attach_photo, download_image, download_photo, parse_upload_id, upload_file, upload_photo,
+    },
     images::{EXIF_ARTIST, generate_jpeg, generate_jpeg_with_exif, generate_png_with_exif},
-    parse_upload_id, upload_file, upload_photo,
 };
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 

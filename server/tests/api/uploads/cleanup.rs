@@ -3,7 +3,7 @@ use hallnote_server::uploads::{cleanup::delete_unused_uploads, store::open_uploa
 use sqlx::PgPool;
 use url::Url;
 
-use super::{
+use super::helpers::{
     attach_photo, count_objects, discard_photo, start_app_with_failing_store, upload_photo,
 };
 use crate::support::{MIGRATOR, TestApp};

@@ -3,7 +3,7 @@ use hallnote_server::uploads::urls::Photo;
 use serde_json::Value;
 use sqlx::PgPool;
 
-use super::{discard_photo, download_photo, parse_upload_id, upload_photo};
+use super::helpers::{discard_photo, download_photo, parse_upload_id, upload_photo};
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 fn replace_in_url(url: &Value, pattern: &str, replacement: &str) -> Value {

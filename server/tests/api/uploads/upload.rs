@@ -5,9 +5,10 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::{
-    count_objects, download_image,
+    helpers::{
+        count_objects, download_image, start_app_with_failing_store, upload_file, upload_photo,
+    },
     images::{encode_png, generate_jpeg},
-    start_app_with_failing_store, upload_file, upload_photo,
 };
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 

@@ -3,7 +3,7 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{build_location_body, create_applicant, verify_by_location};
+use super::helpers::{build_location_body, create_applicant, verify_by_location};
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{create_applicant, send_distant_location, verify_by_location};
+use super::helpers::{create_applicant, send_distant_location, verify_by_location};
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 #[sqlx::test(migrator = "MIGRATOR")]

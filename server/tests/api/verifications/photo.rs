@@ -3,13 +3,15 @@ use hallnote_server::uploads::{cleanup::delete_unused_uploads, urls::Photo};
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{
+use super::helpers::{
     build_enrollment_form, create_applicant, send_distant_location, submit_id_photo,
     verify_by_location,
 };
 use crate::{
     support::{MIGRATOR, ResponseExt, TestApp},
-    uploads::{build_file_part, count_objects, download_photo, start_app_with_failing_store},
+    uploads::helpers::{
+        build_file_part, count_objects, download_photo, start_app_with_failing_store,
+    },
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -3,9 +3,9 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{create_applicant, submit_id_photo, verify_by_location};
+use super::helpers::{create_applicant, submit_id_photo, verify_by_location};
 use crate::{
-    friends::send_request,
+    friends::helpers::send_request,
     support::{MIGRATOR, ResponseExt, StudentOptions, TestApp, TestUser},
 };
 

@@ -1,29 +1,15 @@
-use axum_test::TestResponse;
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
-use uuid::Uuid;
 
-use super::verify_by_location;
+use super::helpers::{change_school, start_school_change, verify_by_location};
 use crate::{
     asks::helpers::start_with_friends,
-    friends::list_nicknames,
+    friends::helpers::list_nicknames,
     moderation::helpers::{decide_case, suspend_author},
     reports::helpers::ModeratedSchool,
-    support::{MIGRATOR, ResponseExt, TestUser},
+    support::{MIGRATOR, ResponseExt},
 };
-
-pub async fn start_school_change(student: &TestUser) -> TestResponse {
-    student.post("/me/school-change").await
-}
-
-/// Moves `student` to class 12 of grade 3 at `school_id`.
-pub async fn change_school(student: &TestUser, school_id: Uuid) {
-    start_school_change(student).await.assert_status_ok();
-    verify_by_location(student, school_id)
-        .await
-        .assert_status_ok();
-}
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn change_requires_a_new_verification(pool: PgPool) {

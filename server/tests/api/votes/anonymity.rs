@@ -6,12 +6,12 @@ use sqlx::{AssertSqlSafe, PgPool};
 use uuid::Uuid;
 
 use super::helpers::{
-    cast_vote, cast_votes, create_friends, create_voter, delete_friendships, get_coins,
-    list_option_ids, shuffle_poll, skip_poll,
+    cast_vote, cast_votes, create_friends, create_voter, get_coins, list_option_ids, shuffle_poll,
+    skip_poll,
 };
 use crate::{
-    inbox::helpers::{DeliveredVote, list_inbox_ids},
-    support::{MIGRATOR, ResponseExt, StudentOptions, TestApp, TestUser},
+    inbox::helpers::DeliveredVote,
+    support::{MIGRATOR, ResponseExt, StudentOptions, TestApp, TestUser, list_page_ids},
 };
 
 async fn create_third_grader(app: &TestApp, nickname: &str) -> TestUser {
@@ -162,7 +162,7 @@ mod no_timing_leak {
         }
         app.deliver_anonymous_items();
 
-        let vote_ids = list_inbox_ids(&friends[0].get_json("/inbox").await);
+        let vote_ids = list_page_ids(&friends[0].get_json("/inbox").await);
 
         assert_eq!(
             vote_ids
@@ -244,7 +244,7 @@ mod no_leak_by_comparison {
         let vote = DeliveredVote::create(&app).await;
         let views_before = read_target_views(&vote.target).await;
 
-        delete_friendships(&app, &vote.voter).await;
+        app.delete_friendships(&vote.voter).await;
         app.insert_suspension(&vote.voter).await;
         app.set_status(&vote.voter, "deleting").await;
 

@@ -2,9 +2,7 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::helpers::{
-    cast_vote, create_friends, create_voter, delete_friendships, get_coins, post_vote, skip_poll,
-};
+use super::helpers::{cast_vote, create_friends, create_voter, get_coins, post_vote, skip_poll};
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -102,7 +100,7 @@ async fn vote_for_an_option_that_is_no_longer_a_friend_is_refused(pool: PgPool) 
     let app = TestApp::new(pool).await;
     let (voter, friends) = create_voter(&app, 4).await;
     let poll = voter.get_json("/votes/next").await;
-    delete_friendships(&app, &friends[0]).await;
+    app.delete_friendships(&friends[0]).await;
 
     post_vote(&voter, &poll, friends[0].id)
         .await
@@ -117,7 +115,7 @@ async fn response_asks_for_friends_when_only_three_are_left(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let (voter, friends) = create_voter(&app, 4).await;
     let poll = voter.get_json("/votes/next").await;
-    delete_friendships(&app, &friends[1]).await;
+    app.delete_friendships(&friends[1]).await;
 
     let response = post_vote(&voter, &poll, friends[0].id).await.expect_json();
 

@@ -2,7 +2,7 @@ use axum_test::TestResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::{ResponseExt, TestApp, TestUser};
+use crate::support::{ResponseExt, TestApp, TestUser, collect_ids};
 
 /// Gives `student` `friend_count` new friends of the default grade and class.
 pub async fn create_friends(
@@ -26,11 +26,7 @@ pub async fn create_voter(app: &TestApp, friend_count: usize) -> (TestUser, Vec<
 }
 
 pub fn list_option_ids(poll: &Value) -> Vec<Uuid> {
-    let options = poll["options"].as_array().expect("the state is a poll");
-    options
-        .iter()
-        .map(|option| option["id"].as_str().unwrap().parse().unwrap())
-        .collect()
+    collect_ids(&poll["options"])
 }
 
 pub async fn post_vote(voter: &TestUser, poll: &Value, target_id: Uuid) -> TestResponse {
@@ -69,12 +65,4 @@ pub async fn skip_poll(voter: &TestUser, poll: &Value) -> TestResponse {
 
 pub async fn get_coins(student: &TestUser) -> i64 {
     student.get_json("/me").await["coins"].as_i64().unwrap()
-}
-
-pub async fn delete_friendships(app: &TestApp, student: &TestUser) {
-    sqlx::query("delete from friendships where $1 in (user_id, friend_id)")
-        .bind(student.id)
-        .execute(&app.pool)
-        .await
-        .unwrap();
 }

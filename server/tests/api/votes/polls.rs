@@ -5,8 +5,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::helpers::{
-    create_friends, create_voter, delete_friendships, get_coins, list_option_ids, shuffle_poll,
-    skip_poll,
+    create_friends, create_voter, get_coins, list_option_ids, shuffle_poll, skip_poll,
 };
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
@@ -95,7 +94,7 @@ async fn former_friend_is_replaced_in_the_open_poll(pool: PgPool) {
     voter.get_json("/votes/next").await;
     create_friends(&app, &voter, 1).await;
 
-    delete_friendships(&app, &friends[0]).await;
+    app.delete_friendships(&friends[0]).await;
 
     let option_ids = list_option_ids(&voter.get_json("/votes/next").await);
     assert_eq!(option_ids.len(), 4);
