@@ -1,3 +1,5 @@
+//! The caller's own account.
+
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;

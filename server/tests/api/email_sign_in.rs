@@ -1,3 +1,5 @@
+//! Sign-in with an emailed code.
+
 use std::sync::Arc;
 
 use axum_test::TestResponse;

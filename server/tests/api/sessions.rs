@@ -1,3 +1,5 @@
+//! Access tokens, refresh token rotation and sign-out.
+
 use axum_test::TestResponse;
 use chrono::TimeDelta;
 use hallnote_server::auth::{

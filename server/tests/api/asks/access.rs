@@ -1,3 +1,5 @@
+//! Who may call each route of an Ask and its answers.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

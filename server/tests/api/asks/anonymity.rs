@@ -1,3 +1,5 @@
+//! The anonymity guarantees for answers.
+
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Sending an answer.
+
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;

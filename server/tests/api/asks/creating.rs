@@ -1,3 +1,5 @@
+//! Creating an Ask for all friends or for chosen ones.
+
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Which Asks a friend sees.
+
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of Asks, answers and mutes.
+
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Tests of Asks, answers and mutes.
+
 mod access;
 mod anonymity;
 mod answering;

@@ -1,3 +1,5 @@
+//! Muting the sender of an answer.
+
 use serde_json::json;
 use sqlx::PgPool;
 

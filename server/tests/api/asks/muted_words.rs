@@ -1,3 +1,5 @@
+//! Hiding answers by muted words.
+
 use serde_json::json;
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! Listing, reading and removing answers.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

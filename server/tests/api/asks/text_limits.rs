@@ -1,3 +1,5 @@
+//! Length limits and the text filter for Asks, answers and muted words.
+
 use axum_test::TestResponse;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of Prime receipts and the coin history.
+
 use std::sync::LazyLock;
 
 use aws_lc_rs::{

@@ -1,3 +1,5 @@
+//! The list of coin transactions.
+
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;

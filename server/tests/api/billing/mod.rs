@@ -1,3 +1,5 @@
+//! Tests of Prime receipts and the coin history.
+
 pub mod helpers;
 mod history;
 mod purchases;

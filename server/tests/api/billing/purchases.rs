@@ -1,3 +1,5 @@
+//! Receipts of a purchase, repeated and out of order too.
+
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use sqlx::PgPool;

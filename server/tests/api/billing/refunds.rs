@@ -1,3 +1,5 @@
+//! Receipts of a refund.
+
 use futures_util::future::join_all;
 use sqlx::PgPool;
 

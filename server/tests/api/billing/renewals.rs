@@ -1,3 +1,5 @@
+//! The renewal job and the lapse of Prime.
+
 use chrono::TimeDelta;
 use futures_util::future::try_join_all;
 use hallnote_server::billing::renewals::apply_due_renewals;

@@ -1,3 +1,5 @@
+//! Receipts that the server refuses.
+
 use hallnote_server::billing::receipts::ReceiptVerifier;
 use jsonwebtoken::{EncodingKey, Header};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! What a block removes and what it leaves.
+
 use sqlx::PgPool;
 
 use super::helpers::{block_student, unblock_student};

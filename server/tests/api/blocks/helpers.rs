@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of blocking.
+
 use crate::support::TestUser;
 
 pub async fn block_student(blocker: &TestUser, student: &TestUser) {

@@ -1,3 +1,5 @@
+//! Tests of blocking.
+
 mod content;
 pub mod helpers;
 mod relationships;

@@ -1,3 +1,5 @@
+//! The effect of a block on friendships, requests and search.
+
 use sqlx::PgPool;
 
 use super::helpers::{block_student, unblock_student};

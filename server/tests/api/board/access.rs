@@ -1,3 +1,5 @@
+//! Who may read and write on the Board.
+
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Creating, listing and deleting comments.
+
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;

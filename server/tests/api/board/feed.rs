@@ -1,3 +1,5 @@
+//! The feed, its filters, search and upcoming dates.
+
 use serde_json::json;
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of the Board.
+
 use axum_test::TestResponse;
 use chrono::TimeDelta;
 use serde_json::{Value, json};

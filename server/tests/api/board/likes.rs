@@ -1,3 +1,5 @@
+//! Liking a post.
+
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Length limits, rate limits and the text filter on the Board.
+
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Tests of the Board.
+
 mod access;
 mod anonymity;
 mod comments;

@@ -1,3 +1,5 @@
+//! The photos of a post.
+
 use futures_util::future::join_all;
 use serde_json::{Value, json};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Creating, editing and deleting a post.
+
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::json;

@@ -1,3 +1,5 @@
+//! Which posts and comments each viewer sees.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

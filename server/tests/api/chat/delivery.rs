@@ -1,3 +1,5 @@
+//! Storing, acknowledging and delivering a message.
+
 use futures_util::future::join_all;
 use hallnote_server::{
     chat::schemas::{MessageAck, MessageRefusal},

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of one-to-one chat.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Messages that a report or a moderator hides.
+
 use hallnote_server::chat::set_message_hidden;
 use serde_json::{Value, json};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Paging through a thread by sequence number.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

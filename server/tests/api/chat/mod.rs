@@ -1,3 +1,5 @@
+//! Tests of one-to-one chat.
+
 mod delivery;
 pub mod helpers;
 mod hidden_messages;

@@ -1,3 +1,5 @@
+//! Messages that the server refuses.
+
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Opening and listing threads.
+
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Unread counts and read marks.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

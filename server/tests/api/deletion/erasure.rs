@@ -1,3 +1,5 @@
+//! What erasure removes and what it leaves.
+
 use serde_json::json;
 use sqlx::PgPool;
 

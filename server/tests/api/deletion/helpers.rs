@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of account deletion.
+
 use hallnote_server::{
     deletion::{ERASURE_DELAY, erasure::erase_due_accounts},
     uploads::cleanup::delete_unused_uploads,

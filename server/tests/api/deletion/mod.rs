@@ -1,3 +1,5 @@
+//! Tests of account deletion.
+
 pub mod activity;
 mod erasure;
 pub mod helpers;

@@ -1,3 +1,5 @@
+//! The immediate effects of a deletion request.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

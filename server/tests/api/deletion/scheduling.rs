@@ -1,3 +1,5 @@
+//! When the erasure job takes a request.
+
 use chrono::TimeDelta;
 use hallnote_server::deletion::ERASURE_DELAY;
 use sqlx::PgPool;

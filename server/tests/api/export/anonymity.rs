@@ -1,3 +1,5 @@
+//! The anonymity guarantees for the export, one module each.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! What an export contains.
+
 use serde_json::json;
 use sqlx::PgPool;
 

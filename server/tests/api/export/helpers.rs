@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of the data export.
+
 use serde_json::Value;
 
 use crate::support::TestUser;

@@ -1,3 +1,5 @@
+//! Tests of the data export.
+
 mod anonymity;
 mod contents;
 mod helpers;

@@ -1,3 +1,5 @@
+//! Declining a request without telling its requester.
+
 use serde_json::Value;
 use sqlx::PgPool;
 

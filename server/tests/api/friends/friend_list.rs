@@ -1,3 +1,5 @@
+//! Listing and removing friends.
+
 use sqlx::PgPool;
 
 use super::helpers::{list_nicknames, remove_friend};

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of student search, friend requests and invites.
+
 use axum_test::TestResponse;
 use serde_json::Value;
 

@@ -1,3 +1,5 @@
+//! Creating and opening invite links.
+
 use sqlx::PgPool;
 
 use crate::{

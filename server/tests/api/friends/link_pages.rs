@@ -1,3 +1,5 @@
+//! The web pages behind shared links.
+
 use sqlx::PgPool;
 use uuid::Uuid;
 

@@ -1,3 +1,5 @@
+//! Tests of student search, friend requests and invites.
+
 mod declining;
 mod friend_list;
 pub mod helpers;

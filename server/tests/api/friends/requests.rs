@@ -1,3 +1,5 @@
+//! Sending, cancelling and accepting friend requests.
+
 use futures_util::future::join_all;
 use sqlx::PgPool;
 

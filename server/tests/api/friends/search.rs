@@ -1,3 +1,5 @@
+//! Searching a school by nickname.
+
 use serde_json::json;
 use sqlx::PgPool;
 

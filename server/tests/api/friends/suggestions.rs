@@ -1,3 +1,5 @@
+//! Suggested classmates and friends of friends.
+
 use sqlx::PgPool;
 
 use super::helpers::{create_pending_request, decline_request, list_nicknames};

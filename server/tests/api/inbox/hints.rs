@@ -1,3 +1,5 @@
+//! Buying the hints of a vote.
+
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;

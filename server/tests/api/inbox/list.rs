@@ -1,3 +1,5 @@
+//! The list of received votes, its read state and its summary.
+
 use std::collections::HashSet;
 
 use chrono::TimeDelta;

@@ -1,3 +1,5 @@
+//! Tests of received votes.
+
 pub mod helpers;
 mod hints;
 mod list;

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of interest signals.
+
 use axum_test::TestResponse;
 use serde_json::json;
 use sqlx::PgPool;

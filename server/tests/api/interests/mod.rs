@@ -1,3 +1,5 @@
+//! Tests of interest signals.
+
 mod anonymity;
 pub mod helpers;
 mod sending;

@@ -1,3 +1,5 @@
+//! The price and the limits of an interest.
+
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::json;

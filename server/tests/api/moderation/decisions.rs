@@ -1,3 +1,5 @@
+//! Deciding a report case.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

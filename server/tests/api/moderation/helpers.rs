@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of the moderators' and the operator's tools.
+
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Tests of the moderators' and the operator's tools.
+
 mod decisions;
 pub mod helpers;
 mod operator;

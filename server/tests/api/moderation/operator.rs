@@ -1,3 +1,5 @@
+//! The operator's subcommands.
+
 use chrono::TimeDelta;
 use hallnote_server::moderation::operator::{
     moderators::{grant_moderator, revoke_moderator},

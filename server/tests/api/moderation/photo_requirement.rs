@@ -1,3 +1,5 @@
+//! Requiring a student to verify again by photo.
+
 use serde_json::json;
 use sqlx::PgPool;
 

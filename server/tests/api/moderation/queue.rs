@@ -1,3 +1,5 @@
+//! The contents and the order of the case queue.
+
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;

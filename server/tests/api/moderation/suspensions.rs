@@ -1,3 +1,5 @@
+//! Starting, ending and lifting a suspension.
+
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;

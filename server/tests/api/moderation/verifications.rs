@@ -1,3 +1,5 @@
+//! Reviewing an ID photo.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! The anonymity guarantees for notifications, one module each.
+
 use sqlx::PgPool;
 
 use crate::{

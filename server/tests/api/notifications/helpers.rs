@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of notifications.
+
 use hallnote_server::notifications::jobs::publish_due_notifications;
 use serde_json::{Value, json};
 

@@ -1,3 +1,5 @@
+//! The jobs that publish and delete notifications.
+
 use chrono::TimeDelta;
 use hallnote_server::notifications::jobs::{
     BATCH_SIZE, delete_expired_notifications, publish_due_notifications,

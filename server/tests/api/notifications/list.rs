@@ -1,3 +1,5 @@
+//! The contents of the notification list.
+
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Tests of notifications.
+
 mod anonymity;
 pub mod helpers;
 mod jobs;

@@ -1,3 +1,5 @@
+//! Marking notifications read.
+
 use axum_test::TestResponse;
 use chrono::TimeDelta;
 use serde_json::{Value, json};

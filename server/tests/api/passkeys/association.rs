@@ -1,3 +1,5 @@
+//! The association files of the iOS and Android apps.
+
 use hallnote_server::passkeys::association::CertificateFingerprint;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of passkeys.
+
 use axum_test::TestResponse;
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
 use serde_json::{Value, from_value, json};

@@ -1,3 +1,5 @@
+//! Tests of passkeys.
+
 mod association;
 pub mod helpers;
 mod registration;

@@ -1,3 +1,5 @@
+//! Registering, listing and removing passkeys.
+
 use serde_json::json;
 use sqlx::PgPool;
 

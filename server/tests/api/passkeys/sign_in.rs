@@ -1,3 +1,5 @@
+//! Sign-in with a passkey.
+
 use chrono::TimeDelta;
 use hallnote_server::passkeys::ceremonies::delete_expired_ceremonies;
 use serde_json::json;

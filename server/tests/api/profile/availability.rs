@@ -1,3 +1,5 @@
+//! The availability of a nickname.
+
 use axum_test::TestResponse;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Editing the nickname, the avatar and the privacy settings.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of a student's own profile.
+
 use axum_test::TestResponse;
 use serde_json::Value;
 

@@ -1,3 +1,5 @@
+//! Tests of a student's own profile.
+
 mod availability;
 mod edits;
 pub mod helpers;

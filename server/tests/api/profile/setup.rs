@@ -1,3 +1,5 @@
+//! Profile Setup.
+
 use axum_test::TestResponse;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of the socket and the relay between processes.
+
 use serde_json::json;
 
 use crate::support::{TestApp, TestUser};

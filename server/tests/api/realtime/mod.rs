@@ -1,3 +1,5 @@
+//! Tests of the socket and the relay between processes.
+
 mod helpers;
 mod relay;
 mod socket;

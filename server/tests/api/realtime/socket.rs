@@ -1,3 +1,5 @@
+//! Opening, authenticating and closing a socket.
+
 use chrono::TimeDelta;
 use hallnote_server::realtime::ServerEvent;
 use serde_json::json;

@@ -1,3 +1,5 @@
+//! Hiding an item after reports by three students.
+
 use futures_util::future::join_all;
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! Who may report what, and what the reporter then sees.
+
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;

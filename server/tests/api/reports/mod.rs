@@ -1,3 +1,5 @@
+//! Tests of students' reports.
+
 mod automatic_hiding;
 mod creating;
 pub mod helpers;

@@ -1,3 +1,5 @@
+//! The contents and the retention of snapshots.
+
 use chrono::TimeDelta;
 use hallnote_server::{
     reports::snapshots::{delete_expired_snapshots, erase_author_snapshots},

@@ -1,3 +1,5 @@
+//! The report reason "This is about me".
+
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use hallnote_server::moderation::operator::moderators::revoke_moderator;

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of the school import and search.
+
 use hallnote_server::schools::import::{ImportSummary, import_schools};
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! Importing each format of school file.
+
 use encoding_rs::EUC_KR;
 use hallnote_server::schools::import::{ImportSummary, import_schools};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! School files that the import refuses.
+
 use hallnote_server::schools::import::import_schools;
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! Tests of the school import and search.
+
 mod helpers;
 mod import;
 mod import_errors;

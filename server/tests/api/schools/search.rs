@@ -1,3 +1,5 @@
+//! Finding a school by name and address.
+
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use unicode_normalization::UnicodeNormalization;

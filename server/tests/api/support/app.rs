@@ -1,3 +1,5 @@
+//! The server under test.
+
 use std::{net::SocketAddr, sync::Arc};
 
 use axum_test::TestServer;

@@ -1,3 +1,5 @@
+//! The clock that tests control.
+
 use std::sync::Mutex;
 
 use chrono::{DateTime, TimeDelta, Utc};

@@ -1,3 +1,5 @@
+//! The harness that the tests of all features share.
+
 mod app;
 mod clock;
 mod fixtures;

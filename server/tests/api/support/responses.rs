@@ -1,3 +1,5 @@
+//! Assertions on HTTP responses.
+
 use axum_test::TestResponse;
 use serde_json::Value;
 

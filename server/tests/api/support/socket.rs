@@ -1,3 +1,5 @@
+//! A WebSocket client with assertions on events.
+
 use std::time::Duration;
 
 use axum::http::header::SEC_WEBSOCKET_PROTOCOL;

@@ -1,3 +1,5 @@
+//! Accounts of each role, with an HTTP client each.
+
 use std::sync::Arc;
 
 use axum::http::Method;

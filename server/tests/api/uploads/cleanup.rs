@@ -1,3 +1,5 @@
+//! The job that deletes unused uploads.
+
 use chrono::TimeDelta;
 use hallnote_server::uploads::{cleanup::delete_unused_uploads, store::open_upload_store};
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Downloading a photo by its signed URL.
+
 use chrono::TimeDelta;
 use hallnote_server::uploads::urls::Photo;
 use serde_json::Value;

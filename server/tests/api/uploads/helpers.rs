@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of photo uploads.
+
 use std::sync::Arc;
 
 use axum_test::{

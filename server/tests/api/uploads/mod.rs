@@ -1,3 +1,5 @@
+//! Tests of photo uploads.
+
 mod anonymity;
 mod cleanup;
 mod download;

@@ -1,3 +1,5 @@
+//! The formats and the limits of an upload.
+
 use axum_test::multipart::MultipartForm;
 use futures_util::future::join_all;
 use image::{GrayImage, RgbaImage};

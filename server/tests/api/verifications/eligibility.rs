@@ -1,3 +1,5 @@
+//! Who may request a verification.
+
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;

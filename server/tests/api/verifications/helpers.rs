@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of school verification.
+
 use axum_test::{TestResponse, multipart::MultipartForm};
 use serde_json::{Value, json};
 use uuid::Uuid;

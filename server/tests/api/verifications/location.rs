@@ -1,3 +1,5 @@
+//! Verification by location.
+
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;

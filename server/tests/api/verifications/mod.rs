@@ -1,3 +1,5 @@
+//! Tests of school verification.
+
 mod eligibility;
 pub mod helpers;
 mod location;

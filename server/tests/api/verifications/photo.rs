@@ -1,3 +1,5 @@
+//! Submitting an ID photo.
+
 use chrono::TimeDelta;
 use hallnote_server::uploads::{cleanup::delete_unused_uploads, urls::Photo};
 use serde_json::json;

@@ -1,3 +1,5 @@
+//! Starting and finishing a change of school.
+
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;

@@ -1,3 +1,5 @@
+//! Casting a vote.
+
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Set-up and requests for tests of polls and voting.
+
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;

@@ -1,3 +1,5 @@
+//! Tests of polls and voting.
+
 mod anonymity;
 mod casting;
 pub mod helpers;

@@ -1,3 +1,5 @@
+//! Issuing, shuffling and skipping a poll.
+
 use std::collections::HashSet;
 
 use futures_util::future::join_all;

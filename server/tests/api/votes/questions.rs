@@ -1,3 +1,5 @@
+//! The poll questions and their order.
+
 use std::collections::HashSet;
 
 use regex::Regex;

@@ -1,3 +1,5 @@
+//! The round of 12 votes and its cooldown.
+
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::json;
