@@ -1,3 +1,5 @@
+//! The start-up check that no migration is pending.
+
 use anyhow::{Context, ensure};
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! Sends every request of rules.txt as each kind of caller.
+
 use sqlx::PgPool;
 
 use super::{fixture::Fixture, rules::Caller, runner::assert_rules};

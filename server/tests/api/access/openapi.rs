@@ -1,3 +1,5 @@
+//! openapi.json matches the handlers, and rules.txt covers it.
+
 use std::{collections::BTreeSet, fs};
 
 use hallnote_server::openapi::build_openapi;

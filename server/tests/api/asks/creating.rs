@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use super::helpers::*;
 use crate::{
     notifications::helpers::list_notification_kinds,
-    support::{MIGRATOR, ResponseExt},
+    support::{MIGRATOR, ResponseExt, get_id},
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -1,3 +1,5 @@
+//! A school in which one student has written an anonymous item of each kind.
+
 use axum_test::TestResponse;
 use hallnote_server::notifications::jobs::publish_due_notifications;
 use serde_json::{Value, json};

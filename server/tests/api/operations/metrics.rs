@@ -1,3 +1,5 @@
+//! The Prometheus metrics and their labels.
+
 use axum::http::Method;
 use axum_test::TestServer;
 use hallnote_server::monitoring::{build_metrics_router, build_recorder};

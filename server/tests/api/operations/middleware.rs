@@ -1,3 +1,5 @@
+//! The headers, timeouts and panic handling that all routes share.
+
 use std::{future::pending, time::Duration};
 
 use axum::{

@@ -1,3 +1,5 @@
+//! The start-up check for pending migrations.
+
 use hallnote_server::migration_check::check_migrations;
 use sqlx::PgPool;
 

@@ -1,3 +1,5 @@
+//! The failure of a background task.
+
 use std::sync::atomic::{AtomicBool, Ordering};
 
 use hallnote_server::realtime::{RealtimeTasks, ServerEvent};
