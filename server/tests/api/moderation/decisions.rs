@@ -102,12 +102,7 @@ async fn each_reporter_is_notified_of_a_removal(pool: PgPool) {
 async fn reporter_is_notified_of_a_dismissal(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
 
-    decide_case(
-        &school.moderator,
-        school.create_case("post").await,
-        "dismiss",
-    )
-    .await;
+    school.decide_new_case("post", "dismiss").await;
 
     assert_eq!(
         school
@@ -170,7 +165,7 @@ async fn hiding_a_user_removes_the_reported_avatar(pool: PgPool) {
 
     set_avatar(&school).await;
 
-    decide_case(&school.moderator, school.create_case("user").await, "hide").await;
+    school.decide_new_case("user", "hide").await;
 
     assert_eq!(
         school.author.get_json("/me").await["avatarUrl"],
@@ -195,7 +190,7 @@ async fn hiding_a_user_keeps_an_avatar_set_after_the_report(pool: PgPool) {
 async fn history_records_the_moderator_and_the_item(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
 
-    decide_case(&school.moderator, school.create_case("post").await, "hide").await;
+    school.decide_new_case("post", "hide").await;
 
     let action = &list_actions(&school.moderator).await[0];
     assert_eq!(action["kind"], "hide");

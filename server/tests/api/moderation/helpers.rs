@@ -4,7 +4,10 @@ use axum_test::TestResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::{ResponseExt, TestUser, get_id};
+use crate::{
+    reports::helpers::ModeratedSchool,
+    support::{ResponseExt, TestUser, get_id},
+};
 
 pub const SUSPENSION_REASON: &str = "Repeated bullying";
 
@@ -24,6 +27,17 @@ pub async fn suspend_author(moderator: &TestUser, case_id: Uuid, duration: &str)
         json!({ "action": "suspend", "duration": duration, "reason": SUSPENSION_REASON });
     let response = submit_decision(moderator, case_id, decision).await;
     response.assert_status_no_content();
+}
+
+impl ModeratedSchool {
+    pub async fn decide_new_case(&self, target_type: &'static str, action: &str) {
+        decide_case(&self.moderator, self.create_case(target_type).await, action).await;
+    }
+
+    pub async fn suspend_through_new_case(&self, target_type: &'static str, duration: &str) {
+        let case_id = self.create_case(target_type).await;
+        suspend_author(&self.moderator, case_id, duration).await;
+    }
 }
 
 pub async fn submit_lift(moderator: &TestUser, case_id: Uuid) -> TestResponse {

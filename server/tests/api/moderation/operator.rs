@@ -8,7 +8,7 @@ use hallnote_server::moderation::operator::{
 };
 use sqlx::PgPool;
 
-use super::helpers::{decide_case, list_actions};
+use super::helpers::list_actions;
 use crate::{
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt, TestApp},
@@ -131,7 +131,7 @@ async fn revocation_ends_the_sessions(pool: PgPool) {
 async fn revocation_keeps_the_history(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
     let colleague = school.app.create_moderator(school.app.school_id).await;
-    decide_case(&school.moderator, school.create_case("post").await, "hide").await;
+    school.decide_new_case("post", "hide").await;
     let actions = list_actions(&colleague).await;
 
     revoke_moderator(&school.app.pool, &school.moderator.email)

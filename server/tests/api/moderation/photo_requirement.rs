@@ -25,27 +25,6 @@ async fn student_is_unverified_at_once_and_cannot_use_the_location_check(pool: P
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
-async fn approval_clears_the_requirement(pool: PgPool) {
-    let school = ModeratedSchool::new(pool).await;
-
-    decide_case(
-        &school.moderator,
-        school.create_case("message").await,
-        "require_photo",
-    )
-    .await;
-    submit_id_photo(&school.author, school.app.school_id).await;
-    let verification = &list_verifications(&school.moderator).await[0];
-    assert_eq!(verification["isRequiredByModerator"], true);
-
-    submit_approval(&school.moderator, verification).await;
-
-    let account = school.author.get_json("/me").await;
-    assert_eq!(account["status"], "verified");
-    assert_eq!(account["requiresPhotoVerification"], false);
-}
-
-#[sqlx::test(migrator = "MIGRATOR")]
 async fn anonymous_item_cannot_require_a_photo(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
 
@@ -86,4 +65,29 @@ async fn deletion_request_is_unaffected(pool: PgPool) {
             .await,
         1
     );
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn queue_marks_a_photo_that_a_moderator_required(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    school.decide_new_case("message", "require_photo").await;
+    submit_id_photo(&school.author, school.app.school_id).await;
+
+    let verification = &list_verifications(&school.moderator).await[0];
+
+    assert_eq!(verification["isRequiredByModerator"], true);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn approval_clears_the_requirement(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    school.decide_new_case("message", "require_photo").await;
+    submit_id_photo(&school.author, school.app.school_id).await;
+    let verification = &list_verifications(&school.moderator).await[0];
+
+    submit_approval(&school.moderator, verification).await;
+
+    let account = school.author.get_json("/me").await;
+    assert_eq!(account["status"], "verified");
+    assert_eq!(account["requiresPhotoVerification"], false);
 }

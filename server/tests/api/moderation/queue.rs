@@ -4,7 +4,6 @@ use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::helpers::suspend_author;
 use crate::{
     reports::helpers::{ModeratedSchool, Target, create_report},
     support::{MIGRATOR, list_field},
@@ -81,12 +80,7 @@ async fn counts_cover_both_queues(pool: PgPool) {
 async fn lists_of_another_school_are_empty(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
 
-    suspend_author(
-        &school.moderator,
-        school.create_case("post").await,
-        "one_day",
-    )
-    .await;
+    school.suspend_through_new_case("post", "one_day").await;
     create_cases(&school, &["spam"]).await;
     submit_id_photo(&create_applicant(&school.app).await, school.app.school_id).await;
 

@@ -25,12 +25,7 @@ async fn student_sees_the_reason_and_the_end_of_each_duration(pool: PgPool) {
     ];
 
     for (duration, day_count) in durations {
-        suspend_author(
-            &school.moderator,
-            school.create_case("user").await,
-            duration,
-        )
-        .await;
+        school.suspend_through_new_case("user", duration).await;
 
         let ends_at = day_count.map(|count| school.app.state.clock.now() + TimeDelta::days(count));
         assert_eq!(
@@ -83,12 +78,7 @@ async fn blank_reason_is_refused_and_the_case_stays_open(pool: PgPool) {
 async fn ended_suspension_leaves_the_active_list(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
 
-    suspend_author(
-        &school.moderator,
-        school.create_case("post").await,
-        "one_day",
-    )
-    .await;
+    school.suspend_through_new_case("post", "one_day").await;
 
     school.app.clock.advance_by(TimeDelta::days(1));
 

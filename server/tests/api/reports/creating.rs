@@ -134,12 +134,7 @@ async fn kept_item_cannot_be_reported_again_by_its_reporter(pool: PgPool) {
 async fn user_can_be_reported_again_after_a_decision(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
 
-    decide_case(
-        &school.moderator,
-        school.create_case("user").await,
-        "dismiss",
-    )
-    .await;
+    school.decide_new_case("user", "dismiss").await;
 
     school.create_case("user").await;
 

@@ -112,12 +112,7 @@ async fn photo_required_during_a_change_excludes_other_schools(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn student_who_must_send_a_photo_cannot_change_school(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
-    decide_case(
-        &school.moderator,
-        school.create_case("user").await,
-        "require_photo",
-    )
-    .await;
+    school.decide_new_case("user", "require_photo").await;
 
     start_school_change(&school.author)
         .await
