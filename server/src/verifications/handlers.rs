@@ -136,6 +136,9 @@ async fn enroll_student(
     // A moderator's decision or a concurrent request can change the account after `check_request`.
     let applicant = queries::lock_applicant(&mut *connection, user_id).await?;
     rules::check_eligibility(&applicant, enrollment)?;
+    if applicant.requires_photo_verification && status == UserStatus::Verified {
+        return Err(ErrorCode::LocationCheckUnavailable.into());
+    }
 
     queries::withdraw_pending_verification(connection, user_id).await?;
     if rules::is_school_change(&applicant, enrollment) {

@@ -1,7 +1,10 @@
 //! Students who verify again: after a rejection, at a moderator's request or at a new school.
 
+use std::time::Duration;
+
 use serde_json::json;
 use sqlx::PgPool;
+use tokio::time::timeout;
 
 use super::helpers::{create_applicant, submit_id_photo, verify_by_location};
 use crate::{
@@ -17,6 +20,14 @@ async fn require_photo_verification(app: &TestApp, student: &TestUser) {
     .execute(&app.pool)
     .await
     .unwrap();
+}
+
+async fn wait_until_query_blocks(app: &TestApp) {
+    let source = "pg_stat_activity where datname = current_database() and wait_event = 'relation'";
+    let polling = async { while app.count_rows(source).await == 0 {} };
+    timeout(Duration::from_secs(30), polling)
+        .await
+        .expect("no query waited for a table lock");
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -133,4 +144,24 @@ async fn nickname_that_is_taken_at_the_new_school_is_cleared(pool: PgPool) {
     let response = verify_by_location(&student, new_school_id).await;
 
     response.assert_json_contains(&json!({ "status": "verified", "nickname": null }));
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn photo_requirement_during_a_location_check_refuses_it(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let applicant = create_applicant(&app).await;
+    // This lock pauses the request between its first read of the account and its transaction.
+    let mut transaction = app.pool.begin().await.unwrap();
+    sqlx::query("lock table rate_limits")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+
+    let (response, ()) = tokio::join!(verify_by_location(&applicant, app.school_id), async {
+        wait_until_query_blocks(&app).await;
+        require_photo_verification(&app, &applicant).await;
+        transaction.commit().await.unwrap();
+    });
+
+    response.assert_error(403, "location_check_unavailable");
 }
