@@ -18,7 +18,7 @@ const VALID_YEARS: RangeInclusive<i32> = 2000..=2100;
 
 pub struct ValidatedContent<'a> {
     pub category: PostCategory,
-    pub title: &'a str,
+    pub title: String,
     pub body: &'a str,
     pub photo_ids: Vec<Uuid>,
     pub event_date: Option<NaiveDate>,
@@ -39,7 +39,7 @@ pub fn validate_content<'a>(
     }
     Ok(ValidatedContent {
         category: content.category,
-        title: POST_TITLE.validate_text(&content.title, filter)?,
+        title: POST_TITLE.validate_line(&content.title, filter)?,
         body: POST_BODY.validate_text(&content.body, filter)?,
         photo_ids: validate_photos(&content.photo_urls)?,
         event_date: content.event_date,

@@ -154,3 +154,12 @@ async fn student_can_create_60_comments_in_10_minutes(pool: PgPool) {
 
     response.assert_error(429, "rate_limited");
 }
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn line_breaks_in_a_title_become_single_spaces(pool: PgPool) {
+    let (_app, author, _) = start_board(pool).await;
+
+    let response = submit_post(&author, json!({ "title": "Lost\n\nkeys" })).await;
+
+    assert_eq!(response.expect_json()["title"], "Lost keys");
+}
