@@ -7,7 +7,7 @@ import { createUploadClient } from './api/uploads';
 import type { AppConfig } from './config';
 import { RealtimeClient } from './realtime/RealtimeClient';
 import type { Services } from './services';
-import { migrateDatabase } from './storage/database';
+import { enableSecureDelete, migrateDatabase } from './storage/database';
 import { loadPreferences, type Preferences } from './storage/preferences';
 import { persistQueryCache } from './storage/queryCache';
 import { type AppStore, createAppStore, type ThunkDependencies } from './store';
@@ -45,6 +45,7 @@ export async function startRuntime(services: Services, { apiUrl }: AppConfig): P
 	const store = createAppStore(dependencies);
 	const realtime = new RealtimeClient({ apiUrl, openSocket, tokenManager });
 
+	await enableSecureDelete(database);
 	await migrateDatabase(database);
 	const initialPreferences = await loadPreferences(database);
 	await store.dispatch(restoreSession());

@@ -1,5 +1,7 @@
+import initSqlJs from 'sql.js';
+import { createSqlJsDatabase } from '../../dev/stand-ins/sqlJsDatabase';
 import { createTestDatabase } from '../../test/stand-ins/database';
-import { eraseAccountTables, migrateDatabase } from './database';
+import { enableSecureDelete, eraseAccountTables, migrateDatabase } from './database';
 import { MIGRATIONS } from './migrations';
 import { loadPreferences, savePreferences } from './preferences';
 
@@ -54,4 +56,15 @@ test('eraseAccountTables keeps the preferences', async () => {
 	await eraseAccountTables(database);
 
 	expect(await loadPreferences(database)).toEqual({ language: 'ko', appearance: 'system' });
+});
+
+test('with secure delete, an erased row leaves no text in the database file', async () => {
+	const connection = new (await initSqlJs()).Database();
+	const database = createSqlJsDatabase(connection);
+	await enableSecureDelete(database);
+	await migrateDatabase(database, [CREATE_NOTES]);
+
+	await eraseAccountTables(database);
+
+	expect(Buffer.from(connection.export()).includes('first')).toBe(false);
 });

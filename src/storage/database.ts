@@ -1,6 +1,11 @@
 import type { Database } from '../services/database';
 import { MIGRATIONS } from './migrations';
 
+/** By default SQLite leaves the content of a deleted row readable in the file's free pages. */
+export async function enableSecureDelete(database: Database): Promise<void> {
+	await database.executeScript('PRAGMA secure_delete = ON');
+}
+
 /** Runs the scripts that the database has not run yet, each in its own transaction. */
 export async function migrateDatabase(
 	database: Database,
