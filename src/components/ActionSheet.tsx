@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useActionAfterClose } from '../hooks/useActionAfterClose';
 import { FieldGroup } from './FieldGroup';
 import type { IconName } from './Icon';
@@ -18,15 +18,18 @@ export interface SheetAction {
 interface ActionSheetProps {
 	isOpen: boolean;
 	title: string;
+	/** Shown above the actions. */
+	header?: ReactNode;
 	actions: SheetAction[];
 	onClose(): void;
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ header, actions, ...sheetProps }: ActionSheetProps): ReactElement {
 	const { closeWithAction, runPendingAction } = useActionAfterClose(sheetProps.onClose);
 
 	return (
 		<Sheet {...sheetProps} onClosed={runPendingAction}>
+			{header}
 			<FieldGroup>
 				{actions.map((action) => (
 					<Row

@@ -24,7 +24,7 @@ export const chat = {
 		unavailableTitle: 'This chat isn’t available',
 		unavailableMessage: 'You can still chat with your other friends.',
 		unavailableAction: 'Go back',
-		readOnly: 'You’re no longer friends, so this chat is read-only.',
+		readOnly: 'This chat is read-only because you’re no longer friends.',
 		report: 'Report {{nickname}}',
 		block: 'Block {{nickname}}',
 		scrollToNewest: 'Go to the newest message',

@@ -43,7 +43,8 @@ export function Conversation({ thread }: { thread: ThreadDetails }): ReactElemen
 	useReadMark(thread, messages);
 
 	const [draft, setDraft] = useState('');
-	const allowLeaving = useDiscardGuard(draft.trim() !== '');
+	const hasComposer = !isSuspended && !thread.isReadOnly;
+	const allowLeaving = useDiscardGuard(hasComposer && draft.trim() !== '');
 
 	const restoreText = useCallback((text = '') => {
 		setDraft((currentDraft) => `${text}\n${currentDraft}`.trim());
@@ -87,7 +88,7 @@ export function Conversation({ thread }: { thread: ThreadDetails }): ReactElemen
 			headerActions={<ThreadMenu peer={thread.peer} onBlocked={allowLeaving} />}
 			hasHeaderBorder
 			isDisconnected={connectionStatus === 'disconnected'}
-			offlineMessage={isSuspended || thread.isReadOnly ? undefined : t('thread.offline')}
+			offlineMessage={hasComposer ? t('thread.offline') : undefined}
 			footer={!isSuspended && footer}
 		>
 			{timeline.length > 0 ? (

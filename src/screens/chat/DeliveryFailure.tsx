@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { IconLabel } from '../../components/IconLabel';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToast } from '../../hooks/useToast';
 import type { OutboxFailure } from '../../storage/outbox';
@@ -38,12 +39,17 @@ export function DeliveryFailure({ clientId, failure, onEdit }: DeliveryFailurePr
 
 	return (
 		<View style={styles.container}>
-			<AppText role="alert" variant="caption" color="errorText" align="right">
-				<AppText variant="captionStrong" color="errorText">
-					{t('message.failed')}
+			<View accessible role="alert" style={styles.alert}>
+				<IconLabel
+					variant="captionStrong"
+					color="errorText"
+					icon="alert-circle"
+					label={t('message.failed')}
+				/>
+				<AppText variant="caption" color="supportingText" align="right">
+					{reason}
 				</AppText>
-				{` · ${reason}`}
-			</AppText>
+			</View>
 			<View style={styles.actions}>
 				<Button
 					size="small"
@@ -75,5 +81,6 @@ export function DeliveryFailure({ clientId, failure, onEdit }: DeliveryFailurePr
 
 const styles = StyleSheet.create({
 	container: { alignItems: 'flex-end', gap: spacing.sm },
+	alert: { alignItems: 'flex-end', gap: 2 },
 	actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Thread } from '../../api/threads';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { AppText } from '../../components/AppText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../providers/ServicesProvider';
@@ -56,6 +57,14 @@ export function MessageMenu({ item, peer, ...sheetProps }: MessageMenuProps): Re
 			{...sheetProps}
 			isOpen={sheetProps.isOpen && actions.length > 0}
 			title={t('options')}
+			// The sheet can cover the selected bubble.
+			header={
+				!!text && (
+					<AppText color="supportingText" numberOfLines={3}>
+						“{text}”
+					</AppText>
+				)
+			}
 			actions={actions}
 		/>
 	);

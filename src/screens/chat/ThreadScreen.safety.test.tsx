@@ -15,6 +15,14 @@ async function renderThread() {
 	return { ...backend, ...app, message, readStoredCache };
 }
 
+test('the menu quotes the selected message', async () => {
+	const { user } = await renderThread();
+
+	await user.longPress(screen.getByText(TEXT));
+
+	expect(screen.getByText(`“${TEXT}”`)).toBeOnTheScreen();
+});
+
 test('a long press offers to copy the text', async () => {
 	const { services, user } = await renderThread();
 

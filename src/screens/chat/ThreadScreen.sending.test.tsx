@@ -139,8 +139,21 @@ test('a former friend’s thread has no composer', async () => {
 
 	await renderApp(threadOptions);
 
-	await screen.findByText(/this chat is read-only/);
+	await screen.findByText(/This chat is read-only/);
 	expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+});
+
+test('leaving asks nothing once the composer and its draft are gone', async () => {
+	const { pressButton, server, thread, user } = await renderEmptyThread();
+	await user.paste(screen.getByLabelText('Message'), 'save me');
+	thread.isReadOnly = true;
+	server.publishEvent({ event: 'account:changed' });
+	await screen.findByText(/This chat is read-only/);
+
+	await pressButton('Back');
+
+	expect(screen.queryByText(/This chat is read-only/)).not.toBeOnTheScreen();
+	expect(screen.queryByText('Discard your draft?')).not.toBeOnTheScreen();
 });
 
 test('a suspended student reads without a composer', async () => {
