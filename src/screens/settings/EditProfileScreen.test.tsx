@@ -52,10 +52,15 @@ test('a suspended student can remove the photo', async () => {
 	const me = buildSuspendedMe({ avatarUrl: 'https://example.com/avatar.jpg' });
 	const { pressButton, saveProfile } = await renderEditProfile(me);
 
-	await pressButton('Change profile photo');
 	await pressButton('Remove photo');
 
 	expect(await saveProfile()).toEqual({ avatar: null });
+});
+
+test('a suspended student is offered no new photo', async () => {
+	await renderEditProfile(buildSuspendedMe());
+
+	expect(screen.queryByRole('button', { name: /profile photo/ })).not.toBeOnTheScreen();
 });
 
 test('a suspended student cannot edit the nickname', async () => {

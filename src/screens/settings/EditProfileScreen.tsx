@@ -16,6 +16,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
+import { AvatarRemovalField } from './AvatarRemovalField';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
 	const { t } = useTranslation(['settings', 'common']);
@@ -61,7 +62,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
 				</>
 			}
 		>
-			<AvatarField draft={avatarDraft} nickname={field.value} />
+			{isSuspended ? (
+				<AvatarRemovalField draft={avatarDraft} nickname={field.value} />
+			) : (
+				<AvatarField draft={avatarDraft} nickname={field.value} />
+			)}
 			<NicknameField
 				ref={field.ref}
 				value={field.value}
