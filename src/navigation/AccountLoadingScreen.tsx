@@ -8,22 +8,21 @@ import { GradientFill } from '../components/GradientFill';
 import { HallnoteMark } from '../components/HallnoteMark';
 import { HeaderlessScreen } from '../components/HeaderlessScreen';
 import { QueryFallback } from '../components/QueryFallback';
-import { useAppDispatch } from '../store/hooks';
-import { signOut } from '../store/sessionThunks';
+import { useSignOut } from '../hooks/useSignOut';
 import { spacing, useAppTheme } from '../theme';
 
 /** Shown while a session exists but its account is neither cached nor loaded. */
 export function AccountLoadingScreen(): ReactElement {
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
-	const dispatch = useAppDispatch();
+	const signOut = useSignOut();
 	const query = useMe();
 
 	if (query.isError || query.isPaused) {
 		return (
 			<HeaderlessScreen>
 				<QueryFallback query={query} skeleton={<View />} />
-				<Button label={t('signOut')} variant="text" onPress={() => dispatch(signOut())} />
+				<Button label={t('signOut')} variant="text" onPress={signOut} />
 			</HeaderlessScreen>
 		);
 	}

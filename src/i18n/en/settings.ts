@@ -1,6 +1,7 @@
 export const settings = {
 	moderator: 'Moderator',
 	support: 'Support',
+	communityRules: 'Community rules',
 	account: 'Account',
 	email: 'Email',
 	offline: 'Connect to make this change.',

@@ -4,7 +4,7 @@ export const notifications = {
 	earlier: '이전 알림',
 	empty: {
 		title: '아직 새 소식이 없어요',
-		message: '받은 투표와 답변, 친구 요청이 여기에 모여요.',
+		message: '받은 표와 답변, 친구 요청이 여기에 모여요.',
 		action: '친구 찾기',
 	},
 	titles: {
@@ -49,7 +49,7 @@ export const notifications = {
 		title: '알림 설정',
 		groups: { polls: '투표', chat: '채팅', activity: '친구와 학교' },
 		toggles: {
-			votes: { title: '받은 투표', description: '누군가 나를 뽑았을 때' },
+			votes: { title: '받은 표', description: '누군가 나를 뽑았을 때' },
 			reminder: { title: '다음 라운드', description: '다시 투표할 수 있을 때' },
 			messages: { title: '메시지', description: '친구가 말을 걸었을 때' },
 			messagePreviews: { title: '미리보기', description: '알림에 메시지 내용 표시' },

@@ -1,6 +1,7 @@
 export const settings = {
 	moderator: '운영자',
 	support: '도움말',
+	communityRules: '함께 지킬 약속',
 	account: '계정',
 	email: '이메일',
 	offline: '인터넷에 연결해야 진행할 수 있어요.',

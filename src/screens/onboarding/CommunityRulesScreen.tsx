@@ -4,18 +4,9 @@ import { useCurrentUser } from '../../api/account';
 import { useAcceptRules } from '../../api/verifications';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
-import { EmojiTile } from '../../components/EmojiTile';
-import { FieldGroup } from '../../components/FieldGroup';
-import { Row } from '../../components/Row';
+import { CommunityRules } from '../../components/CommunityRules';
 import { useToast } from '../../hooks/useToast';
 import { OnboardingScreen } from './OnboardingScreen';
-
-const RULES = [
-	{ key: 'kindness', emoji: '💛', color: 'violet' },
-	{ key: 'privacy', emoji: '🔒', color: 'blue' },
-	{ key: 'honesty', emoji: '🎒', color: 'teal' },
-	{ key: 'reporting', emoji: '🙋', color: 'orange' },
-] as const;
 
 export function CommunityRulesScreen(): ReactElement {
 	const { t } = useTranslation('onboarding');
@@ -50,16 +41,7 @@ export function CommunityRulesScreen(): ReactElement {
 				</>
 			}
 		>
-			<FieldGroup footnote={t('rules.consequence')}>
-				{RULES.map(({ key, emoji, color }) => (
-					<Row
-						key={key}
-						leading={<EmojiTile emoji={emoji} color={color} size={48} />}
-						title={t(`rules.${key}.title`)}
-						subtitle={t(`rules.${key}.message`)}
-					/>
-				))}
-			</FieldGroup>
+			<CommunityRules />
 		</OnboardingScreen>
 	);
 }

@@ -6,8 +6,7 @@ import type { SheetAction } from '../../components/ActionSheet';
 import { FormScreen } from '../../components/FormScreen';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../store/hooks';
-import { signOut } from '../../store/sessionThunks';
+import { useSignOut } from '../../hooks/useSignOut';
 
 const STEPS = ['school', 'proof', 'profile'] as const;
 
@@ -23,7 +22,7 @@ interface OnboardingScreenProps {
 export function OnboardingScreen({ step, ...screenProps }: OnboardingScreenProps): ReactElement {
 	const { t } = useTranslation(['onboarding', 'common']);
 	const { email } = useCurrentUser();
-	const dispatch = useAppDispatch();
+	const signOut = useSignOut();
 	const navigation = useAppNavigation();
 	const route = useRoute();
 	const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
@@ -39,7 +38,7 @@ export function OnboardingScreen({ step, ...screenProps }: OnboardingScreenProps
 			label: t('common:signOut'),
 			icon: 'logout',
 			description: email,
-			onPress: () => dispatch(signOut()),
+			onPress: signOut,
 		},
 	];
 

@@ -62,10 +62,10 @@ export function DeleteAccountScreen(): ReactElement {
 				)
 			}
 		>
+			{isPrime && <Notice tone="warning" message={t('deleteAccount.prime')} />}
 			<QueryView query={previewQuery} skeleton={<DeletionConsequencesSkeleton />}>
 				{(preview) => (
 					<>
-						{isPrime && <Notice tone="warning" message={t('deleteAccount.prime')} />}
 						<DeletionConsequences erasureDelayDays={preview.erasureDelayDays} />
 						<AnonymousTextSheet
 							isOpen={isSheetOpen}

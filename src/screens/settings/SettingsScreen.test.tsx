@@ -50,6 +50,14 @@ test.each([
 	expect(listShownRows()).toEqual(COMMON_ROWS);
 });
 
+test('the community rules can be read again', async () => {
+	const { pressButton } = await renderSettings();
+
+	await pressButton('Community rules');
+
+	expect(await screen.findByText('Be kind, even anonymously')).toBeOnTheScreen();
+});
+
 test('choosing a language translates the screen at once', async () => {
 	const { selectOption } = await renderSettings();
 

@@ -5,17 +5,19 @@ import { FieldGroup } from '../../components/FieldGroup';
 import { FormScreen } from '../../components/FormScreen';
 import { NavigationRow } from '../../components/NavigationRow';
 import { Row } from '../../components/Row';
+import { useSignOut } from '../../hooks/useSignOut';
 import type { ScreenProps } from '../../navigation/types';
+import { CommunityRulesRow } from './CommunityRulesRow';
 import { ExportRow } from './ExportRow';
 import { PreferencesGroup } from './PreferencesGroup';
 import { PrivacyGroup } from './PrivacyGroup';
 import { ProfileCard } from './ProfileCard';
-import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
 	const { t } = useTranslation(['settings', 'common', 'passkeys', 'safety']);
 	const user = useCurrentUser();
 	const isStudent = isOnboardedStudent(user);
+	const signOut = useSignOut({ alwaysConfirms: true });
 
 	return (
 		<FormScreen title={t('common:header.settings')}>
@@ -23,6 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 			<PreferencesGroup hasNotifications={isStudent} />
 			{isStudent && <PrivacyGroup />}
 			<FieldGroup title={t('support')}>
+				<CommunityRulesRow />
 				<NavigationRow
 					icon="incognito"
 					title={t('safety:anonymity.title')}
@@ -51,7 +54,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 				<ExportRow />
 			</FieldGroup>
 			<FieldGroup>
-				<SignOutRow />
+				<Row icon="logout" tone="neutral" title={t('common:signOut')} onPress={signOut} />
 				<NavigationRow
 					icon="trash-can-outline"
 					tone="error"
