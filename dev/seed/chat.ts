@@ -71,7 +71,7 @@ export async function seedChat(context: SeedContext): Promise<void> {
 			[yuna, 'thanks for the umbrella ☔', { days: 1, minutes: 12 }],
 			[minseo, 'anytime! bring it back someday lol', { days: 1, minutes: 9 }],
 			[minseo, 'did you see the board?', { minutes: 8 }],
-			[minseo, 'probability is NOT on the midterm 🎉', { minutes: 7 }],
+			[minseo, 'probability is NOT on the math midterm 🎉', { minutes: 7 }],
 			[yuna, 'no way', { minutes: 6 }],
 			[yuna, 'I spent all weekend on it 😭', { minutes: 6 }],
 			[minseo, 'library at 5? I’ll bring snacks and you explain sequences', { minutes: 4 }],

@@ -105,6 +105,8 @@ test('suspended', async ({ database, openApp, seed }) => {
 	const phone = await openApp(seed.students.yuna);
 	await openThread(phone, seed.students.minseo);
 	await captureScreen(phone);
+	await phone.tapButton(phone.t('back'));
+	await captureScreen(phone, 'suspended list');
 });
 
 for (const state of ['loading', 'error'] as const) {
@@ -116,9 +118,12 @@ for (const state of ['loading', 'error'] as const) {
 
 	test(`thread ${state}`, async ({ openApp, seed }) => {
 		const phone = await openApp(seed.students.yuna, {
-			forcedStates: { '/threads/*/messages': state },
+			forcedStates: { '/threads/*/messages': state, '/friends': state },
 		});
 		await openThread(phone, seed.students.minseo);
 		await captureScreen(phone);
+		await phone.tapButton(phone.t('back'));
+		await phone.tapButton(phone.t('chat:list.newChat'));
+		await captureScreen(phone, `new chat ${state}`);
 	});
 }

@@ -52,6 +52,9 @@ test('change school', async ({ openApp, seed }) => {
 test('suspended', async ({ openApp, seed }) => {
 	const phone = await openSettings(await openApp(seed.students.taeho));
 	const { t, tapButton } = phone;
+	await tapButton(t('settings:communityRules'));
+	await captureScreen(phone, 'community rules');
+	await phone.page.keyboard.press('Escape');
 	await tapButton(t('settings:editProfile.title'));
 	await captureScreen(phone, 'edit profile suspended');
 	await tapButton(t('close'));
