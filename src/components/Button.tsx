@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { usePendingAction } from '../hooks/usePendingAction';
-import { type ColorName, getHitSlop, radii, spacing, useAppTheme } from '../theme';
+import { type ColorName, getHitSlop, MAX_FONT_SCALE, radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -40,6 +40,8 @@ export interface ButtonProps {
 	leading?: ReactNode;
 	isLoading?: boolean;
 	disabled?: boolean;
+	/** For a button in a bar that does not scroll. */
+	maxFontSizeMultiplier?: number;
 	'aria-label'?: string;
 	style?: StyleProp<ViewStyle>;
 }
@@ -53,6 +55,7 @@ export function Button({
 	leading,
 	isLoading = false,
 	disabled = false,
+	maxFontSizeMultiplier = MAX_FONT_SCALE,
 	'aria-label': accessibleName = label,
 	style,
 }: ButtonProps): ReactElement {
@@ -79,7 +82,13 @@ export function Button({
 			<View style={[styles.content, isBusy && styles.hidden]}>
 				{leading}
 				{icon && <Icon name={icon} size={iconSize} color={text} />}
-				<AppText variant={textVariant} color={text} align="center" style={styles.label}>
+				<AppText
+					variant={textVariant}
+					color={text}
+					align="center"
+					maxFontSizeMultiplier={maxFontSizeMultiplier}
+					style={styles.label}
+				>
 					{label}
 				</AppText>
 			</View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
 import { type CardColor, FLOATING_SHADOW, gradients, radii, useAppTheme } from '../theme';
 import { Emoji } from './Emoji';
@@ -28,12 +29,16 @@ const secondaryColors: Record<CardColor, CardColor> = {
 export function NoteIllustration({ emoji, color = 'violet' }: NoteIllustrationProps): ReactElement {
 	const { colors } = useAppTheme();
 	const isSmallScreen = useIsSmallScreen();
+	const isLargeText = useIsLargeText();
 	const secondaryColor = secondaryColors[color];
 	const [tint] = gradients[color];
 	const [secondaryTint] = gradients[secondaryColor];
 
 	return (
-		<View aria-hidden style={[styles.illustration, isSmallScreen && styles.compact]}>
+		<View
+			aria-hidden
+			style={[styles.illustration, (isSmallScreen || isLargeText) && styles.compact]}
+		>
 			<Svg width={WIDTH} height={HEIGHT} style={styles.backdrop}>
 				<Circle cx={WIDTH / 2} cy={HEIGHT / 2} r={HEIGHT / 2} fill={tint} opacity={0.12} />
 				<Path d={SPARKLE_PATH} fill={colors.coin} transform="translate(196 18) scale(1.2)" />

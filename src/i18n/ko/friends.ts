@@ -94,7 +94,7 @@ export const friends = {
 	},
 	inviteCard: {
 		title: '친구를 초대해요',
-		message: '내 링크는 우리 학교 학생만 열 수 있어요.',
+		message: '우리 학교 학생만 열 수 있어요.',
 		action: '초대 링크 공유',
 		sharedText: 'Hallnote에서 나랑 친구 하자! {{url}}',
 	},

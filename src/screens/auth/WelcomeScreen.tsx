@@ -8,6 +8,7 @@ import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { GradientFill } from '../../components/GradientFill';
 import { HallnoteMark } from '../../components/HallnoteMark';
 import { Notice } from '../../components/Notice';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasSessionExpired } from '../../store/sessionSlice';
@@ -23,9 +24,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 	const { t } = useTranslation(['auth', 'common', 'errors']);
 	const hasSessionExpired = useAppSelector(selectHasSessionExpired);
 	const insets = useSafeAreaInsets();
+	const isLargeText = useIsLargeText();
 	const { height } = useSafeAreaFrame();
 	const isCompact = height < FULL_LAYOUT_MIN_HEIGHT;
 	const compactNoteCount = height < TWO_NOTES_MIN_HEIGHT ? 1 : 2;
+	const noteCount = isCompact ? compactNoteCount : 3;
 
 	return (
 		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -38,13 +41,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 						{t('common:appName')}
 					</AppText>
 				</View>
-				<WelcomeNotes noteCount={isCompact ? compactNoteCount : 3} />
+				<WelcomeNotes noteCount={isLargeText ? 0 : noteCount} />
 				<View style={styles.pitch}>
 					<AppText role="heading" variant={isCompact ? 'headline' : 'display'} color="onPrimary">
 						{t('welcome.title')}
 					</AppText>
 					{hasSessionExpired ? (
-						<Notice tone="warning" icon="logout" message={t('errors:codes.unauthenticated')} />
+						<Notice isOnGradient icon="logout" message={t('errors:codes.unauthenticated')} />
 					) : (
 						<AppText color="onPrimary">{t('welcome.message')}</AppText>
 					)}

@@ -6,11 +6,13 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { GradientCard } from '../../components/GradientCard';
 import { Tag } from '../../components/Tag';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { radii, spacing, useAppTheme } from '../../theme';
 
 export function InviteOwnerCard({ owner }: { owner: Schoolmate }): ReactElement {
 	const { t } = useTranslation('friends');
 	const { colors } = useAppTheme();
+	const nicknameVariant = useIsSmallScreen() ? 'heading' : 'headline';
 	const { nickname, avatarUrl, relationship, mutualFriendCount } = owner;
 
 	return (
@@ -19,7 +21,7 @@ export function InviteOwnerCard({ owner }: { owner: Schoolmate }): ReactElement 
 				<Avatar nickname={nickname} avatarUrl={avatarUrl} size={96} />
 			</View>
 			<View style={styles.texts}>
-				<AppText role="heading" variant="headline" color="onPrimary" align="center">
+				<AppText role="heading" variant={nicknameVariant} color="onPrimary" align="center">
 					{nickname}
 				</AppText>
 				<AppText color="onPrimary" align="center">

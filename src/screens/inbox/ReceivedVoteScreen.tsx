@@ -12,6 +12,7 @@ import { OverflowMenu } from '../../components/OverflowMenu';
 import { QueryView } from '../../components/QueryView';
 import { SkeletonCards, SkeletonRows } from '../../components/Skeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -33,6 +34,7 @@ export function ReceivedVoteScreen({
 }: ScreenProps<'ReceivedVote'>): ReactElement {
 	const { t } = useTranslation('inbox', { keyPrefix: 'vote' });
 	const isSmallScreen = useIsSmallScreen();
+	const isLargeText = useIsLargeText();
 	const getQuestionText = useQuestionText();
 	const openTab = useOpenTab();
 	const query = useReceivedVote(route.params.voteId);
@@ -57,7 +59,7 @@ export function ReceivedVoteScreen({
 
 	return (
 		<FormScreen
-			title={t(isSmallScreen ? 'shortTitle' : 'title')}
+			title={t(isSmallScreen || isLargeText ? 'shortTitle' : 'title')}
 			offlineMessage={t('offline')}
 			headerActions={<HeaderActions />}
 			footer={shareButton}

@@ -5,6 +5,7 @@ import type { ReceivedInterest } from '../../api/interests';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { spacing } from '../../theme';
 import { InterestCard } from './InterestCard';
@@ -13,7 +14,9 @@ import { InterestCard } from './InterestCard';
 export function RecentInterests({ interests }: { interests: ReceivedInterest[] }): ReactElement {
 	const { t } = useTranslation('interests');
 	const navigation = useAppNavigation();
-	const maxCount = useIsSmallScreen() ? 1 : 2;
+	const isSmallScreen = useIsSmallScreen();
+	const isLargeText = useIsLargeText();
+	const maxCount = isSmallScreen || isLargeText ? 1 : 2;
 
 	return (
 		<>

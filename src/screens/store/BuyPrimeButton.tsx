@@ -24,7 +24,7 @@ export function BuyPrimeButton({
 		return null;
 	}
 	if (isSuspended) {
-		return <Notice tone="neutral" message={t('suspended')} />;
+		return <Notice isOnGradient message={t('suspended')} />;
 	}
 	return (
 		<Button

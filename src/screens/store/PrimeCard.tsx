@@ -7,6 +7,7 @@ import { GradientCard } from '../../components/GradientCard';
 import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { radii, spacing } from '../../theme';
 import type { PrimeSubscription } from './usePrimeSubscription';
@@ -20,7 +21,7 @@ const PERKS = [
 
 interface PrimeCardProps {
 	subscription: PrimeSubscription;
-	/** Drawn under the perks, or above them on a small screen, where it would be out of view. */
+	/** Drawn under the perks, or above them where it would be out of view. */
 	children: ReactNode;
 }
 
@@ -32,6 +33,8 @@ export function PrimeCard({
 	const { formatDate } = useFormatters();
 	const { primeUntil } = useCurrentUser();
 	const isSmallScreen = useIsSmallScreen();
+	const isLargeText = useIsLargeText();
+	const arePerksLast = isSmallScreen || isLargeText;
 	const terms =
 		state === 'active' && primeUntil
 			? t(price ? 'prime.renewsOn' : 'prime.activeUntil', { date: formatDate(primeUntil), price })
@@ -57,7 +60,7 @@ export function PrimeCard({
 					{terms}
 				</AppText>
 			</View>
-			{isSmallScreen && children}
+			{arePerksLast && children}
 			{PERKS.map(({ name, icon }) => (
 				<View key={name} accessible style={styles.perk}>
 					<View style={styles.perkIcon}>
@@ -73,7 +76,7 @@ export function PrimeCard({
 					</View>
 				</View>
 			))}
-			{!isSmallScreen && children}
+			{!arePerksLast && children}
 		</GradientCard>
 	);
 }

@@ -35,6 +35,7 @@ export function PrimeStateNotice({
 			<FadeIn key={state}>
 				<Notice
 					{...appearances[state]}
+					isOnGradient
 					title={t(`states.${state}.title`, { date: primeUntil && formatDate(primeUntil) })}
 					message={t(`states.${state}.message`, { supportEmail })}
 				/>

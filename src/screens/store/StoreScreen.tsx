@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { BalanceCards } from './BalanceCards';
 import { BuyPrimeButton } from './BuyPrimeButton';
 import { PrimeCard } from './PrimeCard';
@@ -26,6 +27,7 @@ export function StoreScreen({ navigation }: ScreenProps<'Store'>): ReactElement 
 					label={t('history.link')}
 					variant="text"
 					size="small"
+					maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
 					onPress={() => navigation.navigate('CoinHistory')}
 				/>
 			}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { DisclosureSheet } from './DisclosureSheet';
 
 export function DisclosureLink(): ReactElement {
@@ -16,6 +17,7 @@ export function DisclosureLink(): ReactElement {
 				icon="shield-check-outline"
 				variant="text"
 				size="small"
+				maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
 				onPress={() => setIsOpen(true)}
 				style={styles.link}
 			/>
