@@ -74,7 +74,10 @@ async fn verify_location(
     } = request;
     rules::validate_coordinates(coordinates)?;
     let (applicant, school) = check_request(state, user_id, &enrollment).await?;
-    if applicant.requires_photo_verification || !school.allows_location_check {
+    if applicant.requires_photo_verification
+        || !school.allows_location_check
+        || queries::has_unmet_photo_requirement(&state.pool, user_id, enrollment.school_id).await?
+    {
         return Err(ErrorCode::LocationCheckUnavailable.into());
     }
     LOCATION_CHECKS_PER_ACCOUNT

@@ -37,6 +37,32 @@ pub(super) async fn find_school_location(
     .await
 }
 
+/// Whether a moderator of `school_id` asked `user_id` for an ID and has approved none since. Unlike
+/// `requires_photo_verification`, this also holds for a student who was at another school then.
+pub(super) async fn has_unmet_photo_requirement(
+    pool: &PgPool,
+    user_id: Uuid,
+    school_id: Uuid,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"select exists (
+               select from report_snapshots
+               join moderation_actions as requirement using (case_id)
+               where author_id = $1 and school_id = $2 and kind = 'require_photo'
+                   and not exists (
+                       select from verifications
+                       join moderation_actions as approval on verification_id = verifications.id
+                       where user_id = $1 and approval.school_id = $2 and approval.kind = 'approve'
+                           and approval.created_at >= requirement.created_at
+                   )
+           ) as "exists!""#,
+        user_id,
+        school_id,
+    )
+    .fetch_one(pool)
+    .await
+}
+
 /// A transaction that changes a verification locks its `users` row first.
 pub(super) async fn lock_applicant(
     executor: impl PgExecutor<'_>,

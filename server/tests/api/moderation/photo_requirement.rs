@@ -8,7 +8,7 @@ use crate::{
     board::helpers::move_to_another_school,
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt},
-    verifications::helpers::{submit_id_photo, verify_by_location},
+    verifications::helpers::{start_school_change, submit_id_photo, verify_by_location},
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -90,4 +90,32 @@ async fn approval_clears_the_requirement(pool: PgPool) {
     let account = school.author.get_json("/me").await;
     assert_eq!(account["status"], "verified");
     assert_eq!(account["requiresPhotoVerification"], false);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn student_who_changed_school_cannot_return_by_location(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    let case_id = school.create_case("user").await;
+    move_to_another_school(&school.app, &school.author).await;
+    decide_case(&school.moderator, case_id, "require_photo").await;
+    start_school_change(&school.author).await.assert_status_ok();
+
+    let response = verify_by_location(&school.author, school.app.school_id).await;
+
+    response.assert_error(403, "location_check_unavailable");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn location_check_is_available_again_after_the_approval(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    let case_id = school.create_case("user").await;
+    decide_case(&school.moderator, case_id, "require_photo").await;
+    submit_id_photo(&school.author, school.app.school_id).await;
+    let verification = &list_verifications(&school.moderator).await[0];
+    submit_approval(&school.moderator, verification).await;
+    start_school_change(&school.author).await.assert_status_ok();
+
+    let response = verify_by_location(&school.author, school.app.school_id).await;
+
+    response.assert_status_ok();
 }
