@@ -1,5 +1,6 @@
 //! axum's extractors, with rejections in the `ApiError` format.
 
+use anyhow::Chain;
 use axum::{
     extract::{
         FromRequest, FromRequestParts, Request,
@@ -11,7 +12,10 @@ use axum::{
 };
 use serde::{Serialize, de::DeserializeOwned};
 
-use crate::error::{ApiError, ErrorCode};
+use crate::{
+    error::{ApiError, ErrorCode},
+    state::AppState,
+};
 
 #[derive(FromRequest)]
 #[from_request(via(axum::Json), rejection(ApiError))]
@@ -33,10 +37,11 @@ pub struct Query<T>(pub T);
 
 pub struct Multipart(pub axum::extract::Multipart);
 
-impl<S: Send + Sync> FromRequest<S> for Multipart {
+impl FromRequest<AppState> for Multipart {
     type Rejection = ApiError;
 
-    async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
+    async fn from_request(request: Request, state: &AppState) -> Result<Self, ApiError> {
+        let request = request.map(|body| state.photo_processor.limit_form_body(body));
         Ok(Self(
             axum::extract::Multipart::from_request(request, state).await?,
         ))
@@ -49,10 +54,10 @@ pub enum JsonOrMultipart<T> {
     Multipart(Multipart),
 }
 
-impl<S: Send + Sync, T: DeserializeOwned> FromRequest<S> for JsonOrMultipart<T> {
+impl<T: DeserializeOwned> FromRequest<AppState> for JsonOrMultipart<T> {
     type Rejection = ApiError;
 
-    async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
+    async fn from_request(request: Request, state: &AppState) -> Result<Self, ApiError> {
         if is_multipart(&request) {
             return Multipart::from_request(request, state)
                 .await
@@ -76,6 +81,10 @@ impl From<MultipartRejection> for ApiError {
 
 impl From<MultipartError> for ApiError {
     fn from(error: MultipartError) -> Self {
+        // The refusal of `limit_form_body`.
+        if let Some(refusal) = Chain::new(&error).find_map(|cause| cause.downcast_ref::<Self>()) {
+            return refusal.clone();
+        }
         // Every multipart body of this API carries a photo.
         if error.status() == StatusCode::PAYLOAD_TOO_LARGE {
             return ErrorCode::PhotoTooLarge.into();

@@ -3,7 +3,8 @@
 use std::{sync::Arc, time::Duration};
 
 use anyhow::Context;
-use axum::extract::multipart::Field;
+use axum::{BoxError, body::Body, extract::multipart::Field};
+use futures_util::StreamExt;
 use tokio::{
     sync::{OwnedSemaphorePermit, Semaphore},
     task::spawn_blocking,
@@ -21,6 +22,8 @@ const MAX_CONCURRENT_DECODERS: usize = 2;
 const RECEIVE_TIMEOUT: Duration = Duration::from_secs(120);
 
 pub struct PhotoProcessor {
+    /// One permit per byte of the multipart bodies that are being parsed.
+    form_permits: Arc<Semaphore>,
     /// One permit per byte of the files that are being received or wait for a decoder.
     buffer_permits: Arc<Semaphore>,
     decoder_permits: Arc<Semaphore>,
@@ -35,6 +38,7 @@ pub struct BufferedFile {
 impl Default for PhotoProcessor {
     fn default() -> Self {
         Self {
+            form_permits: Arc::new(Semaphore::new(MAX_BUFFERED_BYTES)),
             buffer_permits: Arc::new(Semaphore::new(MAX_BUFFERED_BYTES)),
             decoder_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_DECODERS)),
         }
@@ -42,6 +46,22 @@ impl Default for PhotoProcessor {
 }
 
 impl PhotoProcessor {
+    /// Counts `body` against `MAX_BUFFERED_BYTES` until it is dropped. The multipart parser buffers
+    /// a preamble or a part header of any length, and `receive_file` never sees those bytes.
+    pub fn limit_form_body(&self, body: Body) -> Body {
+        let form_permits = Arc::clone(&self.form_permits);
+        let mut reservation: Option<OwnedSemaphorePermit> = None;
+        Body::from_stream(body.into_data_stream().map(move |chunk| {
+            let chunk = chunk?;
+            let permit = reserve_bytes(&form_permits, chunk.len())?;
+            match &mut reservation {
+                Some(reservation) => reservation.merge(permit),
+                None => reservation = Some(permit),
+            }
+            Ok::<_, BoxError>(chunk)
+        }))
+    }
+
     pub async fn receive_file(&self, field: Field<'_>) -> ApiResult<BufferedFile> {
         timeout(RECEIVE_TIMEOUT, self.buffer_chunks(field))
             .await
@@ -72,36 +92,70 @@ impl PhotoProcessor {
     async fn buffer_chunks(&self, mut field: Field<'_>) -> ApiResult<BufferedFile> {
         let mut file = BufferedFile {
             bytes: Vec::new(),
-            permit: self.reserve_bytes(0)?,
+            permit: reserve_bytes(&self.buffer_permits, 0)?,
         };
         while let Some(chunk) = field.chunk().await? {
             if file.bytes.len() + chunk.len() > MAX_PHOTO_BYTES {
                 return Err(ErrorCode::PhotoTooLarge.into());
             }
-            file.permit.merge(self.reserve_bytes(chunk.len())?);
+            file.permit
+                .merge(reserve_bytes(&self.buffer_permits, chunk.len())?);
             file.bytes.extend_from_slice(&chunk);
         }
         Ok(file)
     }
+}
 
-    /// Never waits: partly received files that wait for each other's permits would deadlock.
-    fn reserve_bytes(&self, byte_count: usize) -> ApiResult<OwnedSemaphorePermit> {
-        Arc::clone(&self.buffer_permits)
-            .try_acquire_many_owned(byte_count as u32)
-            .map_err(|_| ErrorCode::ServiceUnavailable.into())
-    }
+/// Never waits: partly received files that wait for each other's permits would deadlock.
+fn reserve_bytes(permits: &Arc<Semaphore>, byte_count: usize) -> ApiResult<OwnedSemaphorePermit> {
+    Arc::clone(permits)
+        .try_acquire_many_owned(byte_count as u32)
+        .map_err(|_| ErrorCode::ServiceUnavailable.into())
 }
 
 #[cfg(test)]
 mod tests {
+    use axum::extract::{FromRequest, Multipart, Request};
+
     use super::*;
+
+    async fn parse_unterminated_header(processor: &PhotoProcessor) -> ApiError {
+        let request = Request::builder()
+            .header("content-type", "multipart/form-data; boundary=b")
+            .body(processor.limit_form_body(Body::from("--b\r\nx-padding: aaaa")))
+            .unwrap();
+        let mut multipart = Multipart::from_request(request, &()).await.unwrap();
+        multipart.next_field().await.unwrap_err().into()
+    }
+
+    #[tokio::test]
+    async fn part_header_counts_against_the_limit() {
+        let processor = PhotoProcessor::default();
+        let _permit = reserve_bytes(&processor.form_permits, MAX_BUFFERED_BYTES).unwrap();
+
+        let error = parse_unterminated_header(&processor).await;
+
+        assert_eq!(error.code, ErrorCode::ServiceUnavailable);
+    }
+
+    #[tokio::test]
+    async fn dropped_form_frees_its_bytes() {
+        let processor = PhotoProcessor::default();
+
+        parse_unterminated_header(&processor).await;
+
+        assert_eq!(
+            processor.form_permits.available_permits(),
+            MAX_BUFFERED_BYTES
+        );
+    }
 
     #[test]
     fn full_buffer_refuses_further_bytes() {
         let processor = PhotoProcessor::default();
-        let _permit = processor.reserve_bytes(MAX_BUFFERED_BYTES).unwrap();
+        let _permit = reserve_bytes(&processor.buffer_permits, MAX_BUFFERED_BYTES).unwrap();
 
-        let error = processor.reserve_bytes(1).unwrap_err();
+        let error = reserve_bytes(&processor.buffer_permits, 1).unwrap_err();
 
         assert_eq!(error.code, ErrorCode::ServiceUnavailable);
     }
