@@ -43,7 +43,7 @@ export async function startDeployment(): Promise<Deployment> {
 			},
 		});
 
-	async function stop() {
+	async function stopDeployment() {
 		proxy.stop();
 		await Promise.all([database.end(), ...servers.map((server) => server.stop())]);
 		await cluster.destroy();
@@ -52,13 +52,13 @@ export async function startDeployment(): Promise<Deployment> {
 
 	await cluster.start();
 	// pg_ctl detaches PostgreSQL, so Ctrl-C would leave it running.
-	process.once('SIGINT', () => stop().finally(() => process.exit(130)));
+	process.once('SIGINT', () => stopDeployment().finally(() => process.exit(130)));
 	try {
 		await migrateDatabase(executable, databaseUrl);
 		servers.push(await startProcess());
 		servers.push(await startProcess());
 	} catch (error) {
-		await stop();
+		await stopDeployment();
 		throw error;
 	}
 
@@ -67,7 +67,7 @@ export async function startDeployment(): Promise<Deployment> {
 		servers,
 		cluster,
 		database,
-		stop,
+		stop: stopDeployment,
 		async replaceServer(serverIndex, signal) {
 			process.kill(servers[serverIndex].pid, signal);
 			await servers[serverIndex].stop();
