@@ -10,7 +10,7 @@ test('named post', async ({ openApp, seed, database }) => {
 	await openReportSheet(phone, phone.t('board:post.options'));
 	await captureScreen(phone, 'report');
 
-	await selectReportReason(phone, 'about_me');
+	await selectReportReason(phone, 'threat');
 	await phone.updateSettings({ isOnline: false });
 	await phone.tapButton(phone.t('safety:report.send'));
 	await captureScreen(phone, 'report offline');

@@ -71,6 +71,12 @@ test('a self-harm report ends with the emergency numbers', async () => {
 	expect(await screen.findByText(/Call 112/)).toBeOnTheScreen();
 });
 
+test('a threat report that fails to send shows the emergency numbers', async () => {
+	await sendReport({ reply: failConnection }, 'Threats or violence');
+
+	expect(await screen.findByText(/Call 112/)).toBeOnTheScreen();
+});
+
 test('an anonymous post offers neither block nor mute', async () => {
 	await sendReport();
 

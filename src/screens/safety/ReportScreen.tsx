@@ -6,6 +6,7 @@ import { FieldError } from '../../components/FieldError';
 import { SheetFrame } from '../../components/SheetFrame';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ScreenProps } from '../../navigation/types';
+import { EmergencyNotice } from './EmergencyNotice';
 import { ReportReasonList } from './ReportReasonList';
 import { ReportResult } from './ReportResult';
 
@@ -48,6 +49,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
 			onClose={navigation.goBack}
 			footer={
 				<>
+					{!!error && isEmergencyReason(reason) && <EmergencyNotice />}
 					<FieldError message={error ? getErrorMessage(error) : undefined} />
 					<Button
 						label={t('report.send')}
