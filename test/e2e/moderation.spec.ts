@@ -9,17 +9,17 @@ import {
 	selectSchool,
 } from './support/onboardingSteps';
 import type { Phone } from './support/phone';
-import { openReportSheet, openVerificationQueue, sendReport } from './support/reportSteps';
+import {
+	openReportSheet,
+	openVerificationQueue,
+	sendReport,
+	tapAndConfirm,
+} from './support/reportSteps';
 
 const POST = { title: 'Selling concert tickets', anonymous: true };
 
 function reportPost(api, post) {
 	return api.POST('/reports', { body: { targetType: 'post', targetId: post.id, reason: 'spam' } });
-}
-
-async function tapAndConfirm(phone: Phone, name: string) {
-	await phone.tapButton(name);
-	await phone.page.getByRole('alertdialog').getByRole('button', { name }).click();
 }
 
 async function sendIdPhoto(phone: Phone) {

@@ -220,7 +220,7 @@ test('a hidden post tells its author so', async () => {
 test('a removed post tells its author that the review is over', async () => {
 	await openPost({ post: removedPost });
 
-	expect(within(screen.getByRole('status')).getByText('Removed by a moderator')).toBeOnTheScreen();
+	expect(within(screen.getByRole('alert')).getByText('Removed by a moderator')).toBeOnTheScreen();
 });
 
 test('a removed post has no comment composer', async () => {

@@ -23,3 +23,9 @@ export async function sendReport(phone: Phone, reason: ReportReason) {
 export function openVerificationQueue(phone: Phone) {
 	return phone.page.getByRole('tab', { name: phone.t('moderation:verifications.title') }).click();
 }
+
+/** Taps the button `name`, and then the dialog's button of the same name. */
+export async function tapAndConfirm(phone: Phone, name: string) {
+	await phone.tapButton(name);
+	await phone.page.getByRole('alertdialog').getByRole('button', { name }).click();
+}
