@@ -7,7 +7,7 @@ export const ask = {
 		answeredLabel: '{{nickname}} 님에게 답변했어요',
 		options: '질문 메뉴',
 		emptyTitle: '아직 친구 질문이 없어요',
-		emptyMessage: '친구가 질문을 올리면 여기에 보여요. 먼저 물어볼까요?',
+		emptyMessage: '친구가 질문을 올리면 여기에 보여요.\n내가 먼저 물어볼까요?',
 	},
 	own: {
 		title: '내 질문',
@@ -121,7 +121,7 @@ export const ask = {
 			blends_in: {
 				title: '나인 걸 알기 어려워요',
 				message:
-					'{{nickname}} 님이 힌트로 내 학년을 봐도, 우리 학년에서 5명 이상이 이 질문을 받았어요.',
+					'{{nickname}} 님이 힌트로 내 학년을 볼 수는 있지만, 우리 학년에서 5명 이상이 이 질문을 받았어요.',
 			},
 		},
 	},

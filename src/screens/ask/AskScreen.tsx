@@ -17,7 +17,7 @@ import { FriendAskCard } from './FriendAskCard';
 import { OwnAskCard } from './OwnAskCard';
 
 const EMPTY_ILLUSTRATIONS = {
-	feed: { emoji: '💭', color: 'teal' },
+	feed: { emoji: '🙋', color: 'teal' },
 	own: { emoji: '👀', color: 'rose' },
 } as const;
 
