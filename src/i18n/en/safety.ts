@@ -94,7 +94,7 @@ export const safety = {
 			},
 		},
 		noModerator:
-			'Your school has no moderator yet, so the review will wait. If it can’t, write to {{supportEmail}}.',
+			'Your school has no moderator yet, so nobody will review it for now. If it’s urgent, write to {{supportEmail}}.',
 		block: 'Block {{nickname}}',
 		blockDescription: 'They won’t be notified.',
 		mute: 'Mute this sender',

@@ -43,7 +43,7 @@ export const moderation = {
 		dismiss: {
 			action: '기각',
 			title: '신고를 기각할까요?',
-			message: '내용이 다시 보이고, 신고한 학생에게 유지됐다고 알려요.',
+			message: '내용이 다시 보이고, 신고한 학생에게 그대로 두기로 했다고 알려요.',
 			userMessage: '이 학생에게는 아무 변화가 없어요.',
 		},
 		hide: {
