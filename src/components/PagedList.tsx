@@ -21,6 +21,8 @@ interface PagedListProps<Item> {
 	getItemKey(item: Item): string;
 	skeleton: ReactElement;
 	empty: ReactElement | null;
+	/** Replaces the full-size error, whose retry button a tall `header` would push out of view. */
+	errorState?: ReactElement;
 	/** `cards` spaces items apart; `grouped` joins the rows of a section into one card. */
 	layout?: 'cards' | 'grouped';
 	/** Consecutive items with the same title form a section. */
@@ -40,6 +42,7 @@ export function PagedList<Item>({
 	getItemKey,
 	skeleton,
 	empty,
+	errorState,
 	layout = 'cards',
 	getSectionTitle,
 	header,
@@ -91,7 +94,11 @@ export function PagedList<Item>({
 				keyExtractor={getItemKey}
 				ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
 				ListEmptyComponent={
-					query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />
+					query.data ? (
+						empty
+					) : (
+						<QueryFallback query={query} skeleton={skeleton} errorState={errorState} />
+					)
 				}
 				ListFooterComponent={
 					<View style={[styles.footer, floatingAction && styles.floatingActionClearance]}>

@@ -8,10 +8,11 @@ import { ErrorState } from './ErrorState';
 interface QueryFallbackProps {
 	query: Pick<UseQueryResult<unknown, unknown>, 'error' | 'isError' | 'refetch'>;
 	skeleton: ReactElement;
+	errorState?: ReactElement;
 }
 
 /** What a query without data shows: the offline state, its error, or the skeleton. */
-export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactElement {
+export function QueryFallback({ query, skeleton, errorState }: QueryFallbackProps): ReactElement {
 	const { t } = useTranslation();
 	const isOnline = useIsOnline();
 
@@ -25,9 +26,8 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactEle
 			/>
 		);
 	}
-	return query.isError ? (
-		<ErrorState error={query.error} onRetry={() => query.refetch()} />
-	) : (
-		skeleton
-	);
+	if (!query.isError) {
+		return skeleton;
+	}
+	return errorState ?? <ErrorState error={query.error} onRetry={() => query.refetch()} />;
 }

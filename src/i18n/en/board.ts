@@ -55,6 +55,7 @@ export const board = {
 		sectionTitle: 'Comments',
 		empty: 'No comments yet',
 		emptyMessage: 'Be the first to say something kind.',
+		loadError: 'Comments didn’t load',
 		pseudonym: 'Anonymous {{number}}',
 		authorLabel: 'Author',
 		label: 'Comment',

@@ -2,7 +2,7 @@ export const board = {
 	write: '글쓰기',
 	writePost: '글 쓰러 가기',
 	hidden: '검토 전까지 숨김',
-	removed: '운영자가 삭제함',
+	removed: '운영자가 숨김',
 	photo: '사진 {{position}}',
 	filters: {
 		all: '전체',
@@ -59,6 +59,7 @@ export const board = {
 		sectionTitle: '댓글',
 		empty: '아직 댓글이 없어요',
 		emptyMessage: '따뜻한 첫 댓글을 남겨 보세요.',
+		loadError: '댓글을 불러오지 못했어요',
 		pseudonym: '익명 {{number}}',
 		authorLabel: '글쓴이',
 		label: '댓글 입력',

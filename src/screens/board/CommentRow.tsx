@@ -31,8 +31,8 @@ export function CommentRow({ comment }: { comment: Comment }): ReactElement {
 						{formatRelativeTime(comment.createdAt)}
 					</AppText>
 				</View>
-				<AppText color={comment.hidden ? 'supportingText' : 'text'}>{comment.text}</AppText>
 				{comment.hidden && <HiddenTag isRemoved={comment.isRemoved} />}
+				<AppText color={comment.hidden ? 'supportingText' : 'text'}>{comment.text}</AppText>
 			</View>
 			<View style={styles.menu}>
 				<ItemMenu itemType="comment" item={comment} onDelete={() => deleteComment.mutateAsync()} />

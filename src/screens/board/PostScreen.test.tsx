@@ -70,6 +70,21 @@ test('a photo opens in the viewer at its own position', async () => {
 	expect(await screen.findByLabelText('Photo 2 of 2')).toBeOnTheScreen();
 });
 
+test('comments that failed to load can be retried', async () => {
+	const post = buildPost();
+	const api = createBoardApi(post).setReply(
+		'GET /posts/{id}/comments',
+		createErrorResponse(503, 'service_unavailable'),
+	);
+	const { user } = await renderApp({ api, route: { name: 'Post', params: { postId: post.id } } });
+	await screen.findByText('Comments didn’t load');
+
+	api.setReply('GET /posts/{id}/comments', buildPage([buildComment({ text: 'Good luck' })]));
+	await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+	expect(await screen.findByText('Good luck')).toBeOnTheScreen();
+});
+
 test('a comment is anonymous by default', async () => {
 	const { api, user } = await openPost();
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Comment, useComments } from '../../api/comments';
 import { getItems } from '../../api/pagination';
 import { usePost } from '../../api/posts';
+import { Button } from '../../components/Button';
 import { FieldGroup } from '../../components/FieldGroup';
 import { PagedList } from '../../components/PagedList';
 import { Row } from '../../components/Row';
@@ -22,7 +23,7 @@ import { useBoardPermissions } from './useBoardPermissions';
 
 export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactElement {
 	const { postId } = route.params;
-	const { t } = useTranslation('board');
+	const { t } = useTranslation(['board', 'common']);
 	const { showToast } = useToast();
 	const { canWrite } = useBoardPermissions();
 	const postQuery = usePost(postId);
@@ -71,6 +72,22 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
 					</>
 				}
 				skeleton={<SkeletonRows count={3} />}
+				errorState={
+					<FieldGroup>
+						<Row
+							title={t('comment.loadError')}
+							titleVariant="smallStrong"
+							actions={
+								<Button
+									label={t('common:retry')}
+									variant="secondary"
+									size="small"
+									onPress={() => commentsQuery.refetch()}
+								/>
+							}
+						/>
+					</FieldGroup>
+				}
 				empty={
 					<FieldGroup>
 						<Row
