@@ -1,5 +1,8 @@
 //! Validation of the text that users write. Lengths count grapheme clusters.
 
+use std::sync::LazyLock;
+
+use regex::Regex;
 use unicode_segmentation::UnicodeSegmentation;
 
 use crate::{
@@ -9,6 +12,11 @@ use crate::{
 
 /// The longest emoji sequence has 35 bytes. The cap bounds text made of stacked combining marks.
 const MAX_BYTES_PER_GRAPHEME: usize = 35;
+
+/// Matches non-empty text that draws nothing, such as Hangul fillers or zero-width spaces.
+static INVISIBLE_TEXT: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"^[\s\p{Default_Ignorable_Code_Point}\u{2800}]+$").expect("the pattern is valid")
+});
 
 pub const NICKNAME: TextRule = TextRule::new("nickname", 2, 12);
 pub const ASK: TextRule = TextRule::new("text", 5, 100);
@@ -72,7 +80,7 @@ impl TextRule {
         if text.len() > self.max_length * MAX_BYTES_PER_GRAPHEME {
             return Err(ErrorCode::TextTooLong.with_field(self.field));
         }
-        if text.chars().any(is_forbidden_control_character) {
+        if text.chars().any(is_forbidden_control_character) || INVISIBLE_TEXT.is_match(text) {
             return Err(ErrorCode::InvalidCharacters.with_field(self.field));
         }
 
@@ -120,6 +128,13 @@ mod tests {
         let text = format!("ab{}", "\u{301}".repeat(100));
 
         assert_eq!(get_error_code(&text), Some(ErrorCode::TextTooLong));
+    }
+
+    #[test]
+    fn text_of_only_invisible_characters_is_refused() {
+        let text = "\u{3164} \u{200B}";
+
+        assert_eq!(get_error_code(text), Some(ErrorCode::InvalidCharacters));
     }
 
     #[test]
