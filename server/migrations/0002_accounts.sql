@@ -5,6 +5,7 @@ create type gender as enum ('m', 'f', 'x');
 -- `status` cannot show other students who is suspended.
 create type user_status as enum ('unverified', 'pending', 'verified', 'rejected', 'deleting');
 
+-- Free space in each page lets a change of balance skip the indexes.
 create table users (
     id uuid primary key default gen_random_uuid(),
     email text not null unique,
@@ -30,7 +31,7 @@ create table users (
     check (status <> 'verified' or school_id is not null),
     check (status <> 'verified' or role <> 'student' or (grade, class_no) is not null),
     check (nickname is null or (nickname_key, gender) is not null)
-);
+) with (fillfactor = 90);
 
 create index on users (school_id, grade, class_no);
 create index on users (school_id) where role = 'moderator';

@@ -25,7 +25,7 @@ create table voters (
     round_question_ids integer[] not null default '{}' check (cardinality(round_question_ids) <= 12),
     round_earned_coins integer not null default 0,
     round_locked_until timestamptz
-);
+) with (fillfactor = 80);
 
 create type poll_candidate as (
     id uuid,

@@ -4,7 +4,12 @@ use std::process::ExitCode;
 
 use clap::Parser;
 use hallnote_server::cli::Cli;
+use mimalloc::MiMalloc;
 use tracing_subscriber::{EnvFilter, filter::LevelFilter};
+
+/// glibc's allocator takes a tenth of the server's CPU time for a page.
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 #[tokio::main]
 async fn main() -> ExitCode {
