@@ -18,6 +18,9 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 /// SQLx pings a connection when it is released, so a recently used one needs no second round trip.
 const MAX_IDLE_TIME_WITHOUT_PING: Duration = Duration::from_secs(1);
 
+/// Holds every statement of the server. SQLx's default of 100 would evict plans.
+const STATEMENT_CACHE_CAPACITY: usize = 500;
+
 /// Every statement reads a few index ranges, and planning one takes longer than running it.
 const PLANNER_SETTINGS: [(&str, &str); 4] = [
     // By default, a statement with `limit $n` is planned again on every call.
@@ -48,6 +51,9 @@ impl DatabaseConfig {
             .parse()
             .context("DATABASE_URL is not a PostgreSQL URL")?;
         let address = format!("{}:{}", options.get_host(), options.get_port());
+        let options = options
+            .statement_cache_capacity(STATEMENT_CACHE_CAPACITY)
+            .options(PLANNER_SETTINGS);
 
         PgPoolOptions::new()
             .max_connections(self.database_pool_size)
@@ -56,7 +62,7 @@ impl DatabaseConfig {
             .before_acquire(|connection, metadata| {
                 Box::pin(check_connection(connection, metadata.idle_for))
             })
-            .connect_with(options.options(PLANNER_SETTINGS))
+            .connect_with(options)
             .await
             .with_context(|| format!("cannot connect to PostgreSQL at {address}"))
     }

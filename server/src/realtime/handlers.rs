@@ -22,7 +22,7 @@ const TOKEN_PROTOCOL_PREFIX: &str = "bearer.";
 const MAX_FRAME_BYTES: usize = 128 * 1024;
 
 /// Allocated for every socket, idle or not. It grows for a larger frame.
-const READ_BUFFER_BYTES: usize = 2 * 1024;
+const READ_BUFFER_BYTES: usize = 512;
 
 /// Opens the WebSocket of any signed-in account. It carries `ClientEvent` and `ServerEvent`.
 ///
