@@ -1,42 +1,31 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { boolean, object } from 'yup';
 import { useCurrentUser } from '../../api/account';
 import { type Comment, useCreateComment } from '../../api/comments';
-import { TEXT_LIMITS } from '../../api/textLimits';
 import { Chip } from '../../components/Chip';
 import { ComposerBar } from '../../components/ComposerBar';
 import { FieldError } from '../../components/FieldError';
-import { useClientId } from '../../hooks/useClientId';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { spacing } from '../../theme';
-import { createTextSchema } from '../../utils/graphemes';
 import { useBoardPermissions } from './useBoardPermissions';
+import type { CommentDraft } from './useCommentDraft';
 
 interface CommentComposerProps {
 	postId: string;
+	draft: CommentDraft;
 	onSent(comment: Comment): void;
 }
 
-export function CommentComposer({ postId, onSent }: CommentComposerProps): ReactElement {
+export function CommentComposer({ postId, draft, onSent }: CommentComposerProps): ReactElement {
 	const { t } = useTranslation(['board', 'common']);
 	const { nickname } = useCurrentUser();
 	const { canBeAnonymous } = useBoardPermissions();
-	const { clientId, renewClientId } = useClientId();
+	const { form, clientId, renewClientId } = draft;
 	const createComment = useCreateComment(postId);
 
-	const schema = object({
-		text: createTextSchema(TEXT_LIMITS.comment, t('comment.invalidLength', TEXT_LIMITS.comment)),
-		anonymous: boolean().defined(),
-	});
-	const form = useForm({
-		defaultValues: { text: '', anonymous: canBeAnonymous },
-		resolver: yupResolver(schema),
-	});
 	const { errors, isSubmitting } = form.formState;
 	const { field: text } = useController({ control: form.control, name: 'text' });
 	const { field: anonymous } = useController({ control: form.control, name: 'anonymous' });

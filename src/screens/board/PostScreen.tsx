@@ -20,6 +20,7 @@ import { PostDetails } from './PostDetails';
 import { PostFallback } from './PostFallback';
 import { PostMenu } from './PostMenu';
 import { useBoardPermissions } from './useBoardPermissions';
+import { useCommentDraft } from './useCommentDraft';
 
 export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactElement {
 	const { postId } = route.params;
@@ -28,6 +29,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
 	const { canWrite } = useBoardPermissions();
 	const postQuery = usePost(postId);
 	const commentsQuery = useComments(postId);
+	const draft = useCommentDraft();
 	const listRef = useRef<FlashListRef<Comment>>(null);
 	const [sentCommentId, setSentCommentId] = useState<string>();
 	const scrollTargetId = getItems(commentsQuery.data).find(({ id }) => id === sentCommentId)?.id;
@@ -55,7 +57,9 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
 		<Screen
 			title={t('post.title')}
 			headerActions={<PostMenu post={post} onDeleted={navigation.goBack} />}
-			footer={canComment && <CommentComposer postId={postId} onSent={revealComment} />}
+			footer={
+				canComment && <CommentComposer postId={postId} draft={draft} onSent={revealComment} />
+			}
 		>
 			<PagedList
 				ref={listRef}
