@@ -16,6 +16,8 @@ interface RoundOptions {
 	voteCount: number;
 	/** The question of the open poll. */
 	questionId?: number;
+	/** The four friends of the open poll. Without them, the server draws the options. */
+	options?: Student[];
 	/** The time left of the cooldown, for a finished round. */
 	cooldown?: Duration;
 }
@@ -47,12 +49,13 @@ export function createVote(
 export async function createRound(
 	database: Queryable,
 	voter: Student,
-	{ voteCount, questionId = 1, cooldown }: RoundOptions,
+	{ voteCount, questionId = 1, options = [], cooldown }: RoundOptions,
 ): Promise<void> {
 	await insertRow(database, 'voters', {
 		user_id: voter.id,
 		question_seed: randomInt(2 ** 32),
 		question_id: questionId,
+		option_ids: options.map((friend) => friend.id),
 		last_voted_poll_id: randomUUID(),
 		round_question_ids: Array.from({ length: voteCount }, (_, index) => questionId + index + 1),
 		round_earned_coins: voteCount * 5,

@@ -4,8 +4,9 @@ import { captureScreen, test } from './support/fixtures';
 const LONGEST_QUESTION_ID = 70;
 
 test('poll', async ({ openApp, seed, database }) => {
-	await createRound(database, seed.students.yuna, { voteCount: 4 });
-	const phone = await openApp(seed.students.yuna);
+	const { yuna, minseo, jun, haneul, rina } = seed.students;
+	await createRound(database, yuna, { voteCount: 4, options: [minseo, jun, haneul, rina] });
+	const phone = await openApp(yuna);
 	await captureScreen(phone);
 
 	await phone.updateSettings({ isOnline: false });
