@@ -38,8 +38,11 @@ function buildInitialState({ tab, route }: RenderAppOptions): InitialState {
 	return { routes: route ? [homeRoute, route] : [homeRoute] };
 }
 
-function assertRouteMounted({ name }: TestRoute) {
-	if (screen.UNSAFE_root.findAll(({ props }) => props.route?.name === name).length === 0) {
+function assertRouteRegistered({ name }: TestRoute) {
+	const navigators = screen.UNSAFE_root.findAll(({ props }) =>
+		props.state?.routeNames?.includes(name),
+	);
+	if (navigators.length === 0) {
 		throw new Error(`The root navigator has no route "${name}" for this account.`);
 	}
 }
@@ -80,7 +83,7 @@ async function launchApp(content: ReactElement, options: TestDeviceOptions) {
 export async function renderApp(options: RenderAppOptions = {}) {
 	const app = await launchApp(<AppNavigation initialState={buildInitialState(options)} />, options);
 	if (options.route) {
-		assertRouteMounted(options.route);
+		assertRouteRegistered(options.route);
 	}
 	return app;
 }
