@@ -5,6 +5,8 @@ mod anonymity;
 mod answers;
 mod asks;
 pub mod auth;
+pub mod background_tasks;
+mod batch_queue;
 pub mod billing;
 mod blocks;
 mod board;

@@ -9,7 +9,7 @@ use tokio_util::sync::CancellationToken;
 use webauthn_rs::Webauthn;
 
 use crate::{
-    auth::tokens::TokenCodec,
+    auth::{SessionQueue, tokens::TokenCodec},
     billing::receipts::ReceiptVerifier,
     chat::{MessageQueue, MessageRateLimiter},
     clock::Clock,
@@ -20,6 +20,7 @@ use crate::{
     realtime::Hub,
     text_filter::TextFilter,
     uploads::processor::PhotoProcessor,
+    votes::QuestionCache,
 };
 
 const MIN_SECRET_BYTES: usize = 32;
@@ -45,9 +46,11 @@ pub struct SharedState {
     pub photo_processor: PhotoProcessor,
     pub hasher: KeyedHasher,
     pub token_codec: TokenCodec,
+    pub session_queue: SessionQueue,
     pub receipt_verifier: ReceiptVerifier,
     pub relying_party: Option<Webauthn>,
     pub text_filter: TextFilter,
+    pub question_cache: QuestionCache,
     pub hub: Hub,
     pub message_queue: MessageQueue,
     pub message_rate_limiter: MessageRateLimiter,
@@ -70,9 +73,11 @@ impl AppState {
             photo_processor: PhotoProcessor::default(),
             hasher: KeyedHasher::new(&config.jwt_secret),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
+            session_queue: SessionQueue::default(),
             receipt_verifier: ReceiptVerifier::new(config.billing_public_key.as_deref())?,
             relying_party: build_relying_party(&config)?,
             text_filter: TextFilter::load(config.text_filter_file.as_deref())?,
+            question_cache: QuestionCache::default(),
             hub: Hub::default(),
             message_queue: MessageQueue::default(),
             message_rate_limiter: MessageRateLimiter::new(

@@ -7,6 +7,7 @@ pub mod email_codes;
 mod extractors;
 mod handlers;
 pub mod schemas;
+mod session_reader;
 pub mod sessions;
 pub mod tokens;
 mod user;
@@ -15,6 +16,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use self::{
     extractors::{ActiveStudent, EnrolledStudent, Moderator, SchoolMember, VerifiedStudent},
+    session_reader::{SessionQueue, run_session_reader},
     user::{AuthenticatedUser, Role, UserStatus, authenticate_token},
 };
 use crate::state::AppState;

@@ -1,14 +1,10 @@
 //! The caller's account, read from the database on every request.
 
-use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{
-    error::{ApiResult, ErrorCode},
-    state::AppState,
-};
+use crate::{error::ApiResult, state::AppState};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -32,10 +28,10 @@ pub enum UserStatus {
 }
 
 /// Any signed-in account.
+#[derive(Clone)]
 pub struct AuthenticatedUser {
     pub id: Uuid,
     pub session_id: Uuid,
-    pub token_expires_at: DateTime<Utc>,
     pub role: Role,
     pub status: UserStatus,
     pub school_id: Option<Uuid>,
@@ -50,30 +46,8 @@ pub async fn authenticate_token(
 ) -> ApiResult<AuthenticatedUser> {
     let now = state.clock.now();
     let claims = state.token_codec.decode_access_token(access_token, now)?;
-    let row = sqlx::query!(
-        r#"select users.id, role as "role: Role", status as "status: UserStatus", school_id,
-               nickname is not null as "has_profile!",
-               coalesce(prime_until > $2, false) as "is_prime!",
-               exists (select from find_active_suspensions(users.id, $2)) as "is_suspended!"
-           from sessions
-           join users on users.id = sessions.user_id
-           where sessions.id = $1 and status <> 'deleting'"#,
-        claims.session_id,
-        now,
-    )
-    .fetch_optional(&state.pool)
-    .await?
-    .ok_or(ErrorCode::Unauthenticated)?;
-
-    Ok(AuthenticatedUser {
-        id: row.id,
-        session_id: claims.session_id,
-        token_expires_at: claims.expires_at,
-        role: row.role,
-        status: row.status,
-        school_id: row.school_id,
-        has_profile: row.has_profile,
-        is_prime: row.is_prime,
-        is_suspended: row.is_suspended,
-    })
+    state
+        .session_queue
+        .submit_request(claims.session_id)
+        .await?
 }

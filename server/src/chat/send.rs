@@ -51,7 +51,7 @@ async fn store_message(
         text,
         photo_id,
     };
-    match state.message_queue.write_message(message).await {
+    match state.message_queue.write_message(message).await? {
         AppendResult::Stored { message, .. } => Ok(*message),
         AppendResult::Duplicate => handle_duplicate(state, sender_id, client_id).await,
         AppendResult::Refused(code) => Err(code.into()),

@@ -145,7 +145,7 @@ impl Hub {
         self.open_sockets.token()
     }
 
-    pub(super) async fn wait_until_sockets_close(&self) {
+    pub async fn wait_until_sockets_close(&self) {
         self.open_sockets.close();
         self.open_sockets.wait().await;
     }

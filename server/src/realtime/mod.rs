@@ -7,7 +7,6 @@ mod handlers;
 mod hub;
 mod relay;
 mod relay_payloads;
-mod tasks;
 
 use utoipa::OpenApi;
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -15,7 +14,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 pub use self::{
     events::{ClientEvent, ServerEvent},
     hub::Hub,
-    tasks::RealtimeTasks,
+    relay::Relay,
 };
 use crate::state::AppState;
 

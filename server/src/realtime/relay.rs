@@ -10,6 +10,7 @@ use serde::{Deserialize, Serialize};
 use sqlx::{Executor, postgres::PgListener};
 use tokio::{
     sync::broadcast::Receiver,
+    task::JoinHandle,
     time::{sleep, timeout},
 };
 use tokio_util::sync::CancellationToken;
@@ -51,8 +52,13 @@ impl Relay {
         }
     }
 
-    /// Returns once `stop_token` is cancelled and `envelopes` is drained.
-    pub async fn run_notifier(
+    /// The task ends once `stop_token` is cancelled and every published envelope is relayed.
+    pub fn spawn_notifier(self, stop_token: CancellationToken) -> JoinHandle<()> {
+        let envelopes = self.state.hub.subscribe_relay();
+        tokio::spawn(self.run_notifier(envelopes, stop_token))
+    }
+
+    async fn run_notifier(
         self,
         mut envelopes: Receiver<Arc<Envelope>>,
         stop_token: CancellationToken,

@@ -82,7 +82,8 @@ async fn replace_poll(
 ) -> ApiResult<Json<VotingState>> {
     SHUFFLES_AND_SKIPS.count_request(state, student.id).await?;
     let mut connection = state.pool.acquire().await?;
-    if let Some(voter) = queries::find_voter(&mut connection, student.id, state.clock.now()).await?
+    if let Some(voter) =
+        queries::find_voter(state, &mut connection, student, state.clock.now()).await?
         && voter.poll_id == poll_id
     {
         queries::replace_open_poll(&mut connection, &voter, &draw_poll(state, &voter)).await?;
@@ -108,7 +109,7 @@ pub async fn cast_vote(
 ) -> ApiResult<Json<CastVoteResponse>> {
     let mut connection = state.pool.acquire().await?;
     let now = state.clock.now();
-    let voter = queries::find_voter(&mut connection, student.id, now).await?;
+    let voter = queries::find_voter(&state, &mut connection, &student, now).await?;
     let mut voter = validate_vote(voter, &request)?;
 
     let coin_amount = get_coins_per_vote(student.is_prime);
@@ -127,7 +128,7 @@ pub async fn cast_vote(
     let Some(coins) = record_vote(&mut connection, vote).await? else {
         // If no concurrent request closed the poll, the friendship is what was missing.
         validate_vote(
-            queries::find_voter(&mut connection, student.id, now).await?,
+            queries::find_voter(&state, &mut connection, &student, now).await?,
             &request,
         )?;
         return Err(ErrorCode::NotFriends.with_field("targetId"));

@@ -4,6 +4,7 @@ mod draw;
 mod handlers;
 mod polls;
 mod queries;
+mod questions;
 mod record;
 mod round;
 pub mod schemas;
@@ -11,6 +12,7 @@ pub mod schemas;
 use chrono::TimeDelta;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
+pub use self::questions::QuestionCache;
 use crate::state::AppState;
 
 /// The span of "this week". A rolling window needs no time zone.

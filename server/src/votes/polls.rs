@@ -10,7 +10,7 @@ use super::{
     round::{ROUND_SIZE, get_coins_per_vote},
     schemas::{FriendShortage, Poll, PollQuestion, VotingState},
 };
-use crate::{auth::VerifiedStudent, state::AppState, students::PublicProfile};
+use crate::{auth::VerifiedStudent, error::ApiResult, state::AppState, students::PublicProfile};
 
 /// Draws options for the question that follows the open one.
 pub fn draw_next_poll(state: &AppState, voter: &Voter) -> IssuedPoll {
@@ -50,10 +50,10 @@ pub async fn load_voting_state(
     state: &AppState,
     connection: &mut PgConnection,
     student: &VerifiedStudent,
-) -> sqlx::Result<VotingState> {
+) -> ApiResult<VotingState> {
     let now = state.clock.now();
     loop {
-        let Some(voter) = queries::find_voter(connection, student.id, now).await? else {
+        let Some(voter) = queries::find_voter(state, connection, student, now).await? else {
             queries::insert_voter(connection, student.id).await?;
             continue;
         };

@@ -1,11 +1,20 @@
 //! SQL for polls and voting.
 
+use anyhow::Context;
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{RECENT_VOTE_WINDOW, draw::Candidate, round::Round, schemas::PollQuestion};
+use super::{
+    RECENT_VOTE_WINDOW,
+    draw::{Candidate, OPTION_COUNT},
+    questions::{find_next_question, find_question},
+    round::Round,
+    schemas::PollQuestion,
+};
 use crate::{
+    auth::VerifiedStudent,
+    error::ApiResult,
     state::AppState,
     students::{Gender, PublicProfile},
 };
@@ -13,8 +22,10 @@ use crate::{
 // These limits keep the cost of a draw independent of the number of friends and votes. The scan of
 // friends starts at a random ID and wraps around; the candidates are a random sample of it.
 const MAX_SCANNED_FRIENDS: i64 = 100;
-const CANDIDATE_COUNT: i64 = 10;
 const MAX_COUNTED_VOTES: i64 = 15;
+
+/// Enough for a shuffle to replace every option.
+const CANDIDATE_COUNT: i64 = 2 * OPTION_COUNT as i64;
 
 /// A row of `voters`, with all that is needed to draw the poll that follows the open one.
 pub struct Voter {
@@ -58,25 +69,15 @@ pub async fn insert_voter(connection: &mut PgConnection, user_id: Uuid) -> sqlx:
 }
 
 pub async fn find_voter(
+    state: &AppState,
     connection: &mut PgConnection,
-    user_id: Uuid,
+    student: &VerifiedStudent,
     now: DateTime<Utc>,
-) -> sqlx::Result<Option<Voter>> {
-    // The questions form a cycle in the order of their seeded hashes, so none repeats before all
-    // others were shown.
+) -> ApiResult<Option<Voter>> {
     let row = sqlx::query!(
-        r#"select users.gender as "gender!: Gender", poll_id, option_ids, last_voted_poll_id,
+        r#"select users.gender as "gender!: Gender", poll_id, question_id, question_seed, option_ids,
+               last_voted_poll_id,
                round_number, round_question_ids, round_earned_coins, round_locked_until,
-               (select question from poll_questions question where id = question_id)
-                   as "question!: PollQuestion",
-               (select question from poll_questions question where id = (
-                    select id from poll_questions
-                    where active and id <> all (round_question_ids)
-                    order by hashint4extended(id, question_seed)
-                            <= hashint4extended(question_id, question_seed),
-                        hashint4extended(id, question_seed)
-                    limit 1
-               )) as "next_question!: PollQuestion",
                array(
                    select (friend.id, friend.nickname, friend.avatar_id, friend.gender, (
                        select count(*) from (
@@ -96,26 +97,44 @@ pub async fn find_voter(
                        ) as scanned
                        order by sort_key
                    ) as shuffled
-                   join students friend on friend.id = friend_id
+                   join students friend on friend.school_id = $8 and friend.id = friend_id
                    order by sort_key
                    limit $4
                ) as "candidates!: Vec<Candidate>"
            from voters
            join users on users.id = voters.user_id
            where voters.user_id = $1"#,
-        user_id,
+        student.id,
         now - RECENT_VOTE_WINDOW,
         now,
         CANDIDATE_COUNT,
         MAX_COUNTED_VOTES,
         Uuid::new_v4(),
         MAX_SCANNED_FRIENDS,
+        student.school_id,
     )
-    .fetch_optional(connection)
+    .fetch_optional(&mut *connection)
     .await?;
+    let Some(row) = row else {
+        return Ok(None);
+    };
 
-    Ok(row.map(|row| Voter {
-        id: user_id,
+    let questions = state
+        .question_cache
+        .load_questions(connection, row.question_id)
+        .await?;
+    let question = find_question(&questions, row.question_id)
+        .context("voters.question_id is not in poll_questions")?;
+    let next_question = find_next_question(
+        &questions,
+        row.question_seed,
+        row.question_id,
+        &row.round_question_ids,
+    )
+    .context("poll_questions has too few active rows for a round")?;
+
+    Ok(Some(Voter {
+        id: student.id,
         gender: row.gender,
         round: Round {
             number: row.round_number,
@@ -125,10 +144,10 @@ pub async fn find_voter(
         }
         .advance_to(now),
         poll_id: row.poll_id,
-        question: row.question,
+        question: question.clone(),
         option_ids: row.option_ids,
         last_voted_poll_id: row.last_voted_poll_id,
-        next_question: row.next_question,
+        next_question: next_question.clone(),
         candidates: row.candidates,
     }))
 }

@@ -2,6 +2,7 @@
 
 use axum_test::TestResponse;
 use chrono::TimeDelta;
+use futures_util::future::join_all;
 use hallnote_server::auth::{
     schemas::SessionTokens,
     sessions::{create_session, delete_expired_sessions},
@@ -104,4 +105,30 @@ async fn job_deletes_only_expired_sessions(pool: PgPool) {
 
     assert_eq!(app.count_rows("sessions").await, 1);
     recent_user.get("/me").await.assert_status_ok();
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn concurrent_requests_get_their_own_accounts(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let users = join_all((0..30).map(|_| app.create_account())).await;
+
+    let accounts = join_all(users.iter().map(|user| user.get_json("/me"))).await;
+
+    for (user, account) in users.iter().zip(accounts) {
+        assert_eq!(account["email"], user.email);
+    }
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn revoked_session_is_refused_among_concurrent_valid_ones(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (revoked, valid) = (sign_in(&app).await, sign_in(&app).await);
+    let body = json!({ "refreshToken": revoked.refresh_token });
+    app.server.post("/auth/sign-out").json(&body).await;
+    let access_tokens = [&revoked.access_token, &valid.access_token].repeat(10);
+
+    let responses = join_all(access_tokens.iter().map(|token| get_me(&app, token))).await;
+
+    let statuses: Vec<_> = responses.iter().map(TestResponse::status_code).collect();
+    assert_eq!(statuses, [401, 200].repeat(10));
 }

@@ -2,7 +2,7 @@
 
 use std::sync::atomic::{AtomicBool, Ordering};
 
-use hallnote_server::realtime::{RealtimeTasks, ServerEvent};
+use hallnote_server::{background_tasks::BackgroundTasks, realtime::ServerEvent};
 use sqlx::{PgPool, postgres::PgPoolOptions};
 
 use crate::support::{MIGRATOR, TestApp};
@@ -24,12 +24,12 @@ fn build_panicking_pool(pool: &PgPool) -> PgPool {
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
-async fn panic_of_a_realtime_task_is_reported(pool: PgPool) {
+async fn panic_of_a_background_task_is_reported(pool: PgPool) {
     let app = TestApp::with_overrides(pool, |_, dependencies| {
         dependencies.pool = build_panicking_pool(&dependencies.pool);
     })
     .await;
-    let mut tasks = RealtimeTasks::start(&app.state).await.unwrap();
+    let mut tasks = BackgroundTasks::start(&app.state).await.unwrap();
     SHOULD_PANIC.store(true, Ordering::Relaxed);
 
     app.state

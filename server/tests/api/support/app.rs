@@ -6,8 +6,8 @@ use axum_test::TestServer;
 use chrono::TimeDelta;
 use clap::{Args, Command, FromArgMatches};
 use hallnote_server::{
+    background_tasks::BackgroundTasks,
     config::Config,
-    realtime::RealtimeTasks,
     router::build_router,
     state::{AppState, Dependencies},
 };
@@ -27,7 +27,7 @@ pub struct TestApp {
     pub mailer: AsyncStubTransport,
     /// The school of new students, at latitude 37.55 and longitude 126.92.
     pub school_id: Uuid,
-    _realtime_tasks: RealtimeTasks,
+    _background_tasks: BackgroundTasks,
 }
 
 impl TestApp {
@@ -52,7 +52,7 @@ impl TestApp {
         let state = AppState::new(config, dependencies).unwrap();
 
         Self {
-            _realtime_tasks: RealtimeTasks::start(&state).await.unwrap(),
+            _background_tasks: BackgroundTasks::start(&state).await.unwrap(),
             server: Arc::new(start_server(&state)),
             school_id: insert_school(&pool).await,
             state,

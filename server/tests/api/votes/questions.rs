@@ -4,9 +4,9 @@ use std::collections::HashSet;
 
 use regex::Regex;
 use serde_json::Value;
-use sqlx::PgPool;
+use sqlx::{Executor, PgPool};
 
-use super::helpers::{cast_vote, create_voter, skip_poll};
+use super::helpers::{cast_vote, create_friends, create_voter, skip_poll};
 use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
 
 const ACTIVE_QUESTION_COUNT: usize = 15;
@@ -81,4 +81,29 @@ async fn answered_question_does_not_return_within_its_round(pool: PgPool) {
     let question_ids = skip_questions(&voter, ACTIVE_QUESTION_COUNT + 1).await;
 
     assert!(!question_ids.contains(&answered_poll["question"]["id"]));
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn voters_get_the_questions_in_different_orders(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (voter, friends) = create_voter(&app, 4).await;
+    create_friends(&app, &friends[0], 3).await;
+    voter.get_json("/votes/next").await;
+    friends[0].get_json("/votes/next").await;
+    app.pool.execute("update voters set question_id = 1").await.unwrap();
+
+    assert_ne!(skip_questions(&voter, 6).await, skip_questions(&friends[0], 6).await);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn question_that_a_newer_release_issued_is_shown(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (voter, _) = create_voter(&app, 4).await;
+    voter.get_json("/votes/next").await;
+
+    let statements = "insert into poll_questions values (999, '🎈', 'New?', '새 질문?', 'teal');
+        update voters set question_id = 999";
+    app.pool.execute(statements).await.unwrap();
+
+    assert_eq!(voter.get_json("/votes/next").await["question"]["textEn"], "New?");
 }

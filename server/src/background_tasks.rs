@@ -1,24 +1,25 @@
-//! Start and shutdown of the tasks behind the sockets.
+//! Start and shutdown of the tasks that requests and sockets depend on.
 
 use anyhow::{Context, anyhow};
 use tokio::task::JoinSet;
 use tokio_util::{sync::CancellationToken, task::AbortOnDropHandle};
 
-use super::relay::Relay;
 use crate::{
+    auth::run_session_reader,
     chat::{prune_rate_limiter, spawn_message_writers},
+    realtime::Relay,
     state::AppState,
 };
 
-/// The relay and the message writers, which sockets depend on. Dropping this aborts them.
-pub struct RealtimeTasks {
+/// The session reader, the message writers and the relay. Dropping this aborts them.
+pub struct BackgroundTasks {
     state: AppState,
     notifier: AbortOnDropHandle<()>,
     notifier_stop_token: CancellationToken,
     other_tasks: JoinSet<()>,
 }
 
-impl RealtimeTasks {
+impl BackgroundTasks {
     pub async fn start(state: &AppState) -> anyhow::Result<Self> {
         let relay = Relay::new(state.clone());
         let listener = relay
@@ -29,26 +30,27 @@ impl RealtimeTasks {
         let mut other_tasks = JoinSet::new();
         other_tasks.spawn(relay.clone().run_listener(listener));
         other_tasks.spawn(prune_rate_limiter(state.clone()));
+        other_tasks.spawn(run_session_reader(state.clone()));
         spawn_message_writers(state, &mut other_tasks);
 
         let notifier_stop_token = CancellationToken::new();
-        let notifier = relay.run_notifier(state.hub.subscribe_relay(), notifier_stop_token.clone());
+        let notifier = relay.spawn_notifier(notifier_stop_token.clone());
         Ok(Self {
             state: state.clone(),
-            notifier: AbortOnDropHandle::new(tokio::spawn(notifier)),
+            notifier: AbortOnDropHandle::new(notifier),
             notifier_stop_token,
             other_tasks,
         })
     }
 
-    /// Resolves if a task panics. The process must then exit: it would stay ready while no message
-    /// is stored or relayed.
+    /// Resolves if a task panics. The process must then exit: it would stay ready while it
+    /// authenticates no request, or stores or relays no message.
     pub async fn wait_for_failure(&mut self) -> anyhow::Error {
         let result = tokio::select! {
             result = &mut self.notifier => result,
             Some(result) = self.other_tasks.join_next() => result,
         };
-        anyhow!("a realtime task ended before shutdown: {result:?}")
+        anyhow!("a background task ended before shutdown: {result:?}")
     }
 
     /// Call after `state.shutdown` is cancelled. Waits for the sockets to close and for the last
