@@ -19,7 +19,7 @@ export async function addCoinTransaction(
 ): Promise<void> {
 	const balanceColumn = currency === 'coin' ? 'coins' : 'prime_coins';
 	await database.query(
-		`with updated_user as (update users set ${balanceColumn} = ${balanceColumn} + $2 where id = $1)
+		`with wallet as (update wallets set ${balanceColumn} = ${balanceColumn} + $2 where user_id = $1)
 		insert into coin_transactions (user_id, amount, currency, reason, reference_id, created_at)
 		values ($1, $2, $3, $4, $5, $6)`,
 		[student.id, amount, currency, reason, referenceId, createdAt],

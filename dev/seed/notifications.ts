@@ -6,12 +6,10 @@ export async function seedNotifications({ database, students }: SeedContext): Pr
 	// Sora shows the empty states.
 	const recipients = Object.values(students).filter((student) => student !== students.sora);
 	await database.query(
-		`insert into notifications (user_id, kind, subject_id, visible_at, is_read, is_published)
+		`insert into notifications (user_id, kind, subject_id, visible_at, is_read)
 		select user_id, kind::notification_kind, subject_id, visible_at,
-			coalesce(is_read, visible_at < now() - interval '1 hour'), true
+			coalesce(is_read, visible_at < now() - interval '1 hour')
 		from (
-			select target_id, 'vote', id, visible_at, is_read from votes
-			union all
 			select owner_id, 'answer', answers.id, visible_at, is_read
 			from answers join asks on asks.id = ask_id
 			union all
@@ -42,7 +40,8 @@ export async function seedNotifications({ database, students }: SeedContext): Pr
 			...row,
 			user_id: students.yuna.id,
 			is_read: true,
-			is_published: true,
 		});
 	}
+	// The seeded notifications are not new, so they send no socket events.
+	await database.query('delete from notification_queue');
 }

@@ -61,7 +61,7 @@ test('acceptance 8: an Ask hint costs a Prime member nothing', async ({
 	await phone.tapButton('Reveal the grade, free with Prime');
 
 	await expect(phone.getByText('A friend in grade 2')).toBeVisible();
-	const { rows } = await database.query('select coins from users where id = $1', [owner.id]);
+	const { rows } = await database.query('select coins from wallets where user_id = $1', [owner.id]);
 	expect(rows).toEqual([{ coins: 20 }]);
 });
 

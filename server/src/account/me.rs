@@ -78,7 +78,8 @@ pub async fn load_me(state: &AppState, user_id: Uuid) -> sqlx::Result<Me> {
                (select reason from verifications
                 where user_id = users.id and state = 'rejected' and users.status = 'rejected'
                 order by created_at desc limit 1) as rejection_reason
-           from users where id = $1"#,
+           from users join wallets on wallets.user_id = users.id
+           where users.id = $1"#,
         user_id,
     )
     .fetch_one(&state.pool)

@@ -73,18 +73,14 @@ pub async fn delete_block(pool: &PgPool, blocker_id: Uuid, blocked_id: Uuid) -> 
     Ok(())
 }
 
-/// Deletes the votes in both directions, delivered or not, and their notifications.
+/// Deletes the votes in both directions, delivered or not.
 pub async fn delete_votes_between(
     connection: &mut PgConnection,
     user_id: Uuid,
     other_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "with deleted_votes as (
-             delete from votes where (voter_id, target_id) in (($1, $2), ($2, $1)) returning id
-         )
-         delete from notifications
-         where user_id in ($1, $2) and kind = 'vote' and subject_id in (select id from deleted_votes)",
+        "delete from votes where (voter_id, target_id) in (($1, $2), ($2, $1))",
         user_id,
         other_id,
     )

@@ -43,15 +43,21 @@ pub async fn load_thread_page(
     viewer_id: Uuid,
     upper_bound: Cursor,
 ) -> sqlx::Result<Page<Thread>> {
+    // The threads are sorted first, so that only those of the page are checked for visibility.
     let rows = sqlx::query_as!(
         ThreadRow,
         r#"select id as "id!", peer_id as "peer_id!", peer_nickname as "peer_nickname!",
                peer_avatar_id, unread_count as "unread_count!", is_read_only as "is_read_only!",
                last_message_at,
                find_message_json($1, id, last_sequence_number) as "last_message: _"
-           from visible_threads
-           where member_id = $1 and (last_message_at, id) < ($2, $3)
-           order by last_message_at desc, id desc
+           from (
+               select last_message_at as sort_time, id as thread_id from member_threads
+               where member_id = $1 and (last_message_at, id) < ($2, $3)
+               order by sort_time desc, thread_id desc
+           ) as sorted, lateral (
+               select * from visible_threads where member_id = $1 and id = thread_id limit 1
+           ) as thread
+           order by sort_time desc, thread_id desc
            limit $4"#,
         viewer_id,
         upper_bound.timestamp,

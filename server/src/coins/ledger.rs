@@ -50,7 +50,9 @@ pub struct Balances {
 pub async fn lock_balances(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<Balances> {
     sqlx::query_as!(
         Balances,
-        "select coins, prime_coins from users where id = $1 for no key update",
+        "select coins, prime_coins from wallets
+         where user_id = (select id from users where id = $1 for no key update)
+         for no key update",
         user_id
     )
     .fetch_one(connection)
@@ -70,16 +72,16 @@ pub async fn apply_coin_transaction(
 
     let balances = sqlx::query_as!(
         Balances,
-        "with updated_user as (
-             update users set coins = coins + $2, prime_coins = prime_coins + $3
-             where id = $1 and coins + $2 >= 0 and prime_coins + $3 >= 0
+        "with wallet as (
+             update wallets set coins = coins + $2, prime_coins = prime_coins + $3
+             where user_id = $1 and coins + $2 >= 0 and prime_coins + $3 >= 0
              returning coins, prime_coins
          ), ledger_row as (
              insert into coin_transactions
                  (user_id, amount, currency, reason, reference_id, created_at)
-             select $1, $4, $5, $6, $7, $8 from updated_user
+             select $1, $4, $5, $6, $7, $8 from wallet
          )
-         select coins, prime_coins from updated_user",
+         select coins, prime_coins from wallet",
         transaction.user_id,
         coin_amount,
         prime_coin_amount,

@@ -41,7 +41,7 @@ pub async fn delete_items(connection: &mut PgConnection, items: &ErasedItems) ->
              deleted_answers as (delete from answers where id = any($2)),
              deleted_posts as (delete from posts where id = any($3))
          delete from notifications
-         where kind <> 'vote' and subject_id = any($1 || $2 || $3 || $4::uuid[])",
+         where subject_id = any($1 || $2 || $3 || $4::uuid[])",
         &items.ask_ids,
         &items.answer_ids,
         &items.post_ids,
@@ -60,13 +60,15 @@ async fn delete_comments(connection: &mut PgConnection, comment_ids: &[Uuid]) ->
     Ok(())
 }
 
-/// Deletes other students' notifications of friend requests that `user_id` sent or accepted.
-pub async fn delete_friend_notifications(
+/// Deletes the queued events of `user_id`, and other students' notifications of friend requests that
+/// `user_id` sent or accepted.
+pub async fn delete_notifications(
     connection: &mut PgConnection,
     user_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "delete from notifications where kind <> 'vote' and subject_id = $1",
+        "with deleted_entries as (delete from notification_queue where user_id = $1)
+         delete from notifications where subject_id = $1",
         user_id,
     )
     .execute(connection)

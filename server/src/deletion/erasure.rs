@@ -34,7 +34,7 @@ async fn erase_account(state: &AppState, request_id: Uuid) -> sqlx::Result<()> {
     moderation_records::unlink_user_cases(connection, user_id).await?;
 
     content::delete_items(connection, &items).await?;
-    content::delete_friend_notifications(connection, user_id).await?;
+    content::delete_notifications(connection, user_id).await?;
     content::discard_photos(connection, user_id).await?;
 
     // A vote copies the options of its poll, so the polls come first.

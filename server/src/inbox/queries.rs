@@ -100,40 +100,27 @@ pub async fn summarize_recent_votes(
     .await
 }
 
-/// Marks the vote and its notification read. Returns false if the target has no such delivered vote.
+/// Returns false if the target has no such delivered vote.
 pub async fn mark_read(
     pool: &PgPool,
     target_id: Uuid,
     vote_id: Uuid,
     now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
-        r#"with vote as (
-               update votes set is_read = true
-               where id = $1 and target_id = $2 and visible_at <= $3
-               returning visible_at
-           ), notification as (
-               update notifications set is_read = true
-               where user_id = $2 and visible_at = (select visible_at from vote) and subject_id = $1
-           )
-           select exists (select from vote) as "exists!""#,
+    let result = sqlx::query!(
+        "update votes set is_read = true where id = $1 and target_id = $2 and visible_at <= $3",
         vote_id,
         target_id,
         now,
     )
-    .fetch_one(pool)
-    .await
+    .execute(pool)
+    .await?;
+    Ok(result.rows_affected() == 1)
 }
 
 pub async fn mark_all_read(pool: &PgPool, target_id: Uuid, now: DateTime<Utc>) -> sqlx::Result<()> {
     sqlx::query!(
-        "with read_votes as (
-             update votes set is_read = true
-             where target_id = $1 and visible_at <= $2 and not is_read
-             returning id, visible_at
-         )
-         update notifications set is_read = true
-         where user_id = $1 and (subject_id, visible_at) in (select * from read_votes)",
+        "update votes set is_read = true where target_id = $1 and visible_at <= $2 and not is_read",
         target_id,
         now,
     )

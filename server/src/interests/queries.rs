@@ -33,7 +33,8 @@ pub async fn load_send_context(
                 where id = $2 and id <> $1) as target_accepts_interest,
                (select max(visible_at) from interests where sender_id = $1 and target_id = $2)
                    as last_visible_at
-           from users where id = $1"#,
+           from users join wallets on wallets.user_id = users.id
+           where users.id = $1"#,
         sender_id,
         request.target_id,
         request.client_id,

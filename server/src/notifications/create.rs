@@ -24,11 +24,11 @@ pub enum NotificationKind {
 }
 
 pub struct NewNotification {
+    /// Not `Vote`: a row of `votes` is its own notification.
     pub kind: NotificationKind,
-    /// By `kind`: the vote, Ask, answer, comment or interest, or the other student of a friend
-    /// request.
+    /// By `kind`: the Ask, answer, comment or interest, or the other student of a friend request.
     pub subject_id: Option<Uuid>,
-    /// For a vote, answer or interest, the `visible_at` of that item.
+    /// For an answer or interest, the `visible_at` of that item.
     pub visible_at: DateTime<Utc>,
 }
 

@@ -1,15 +1,12 @@
 //! The jobs that publish due notifications and delete expired ones.
 
-use chrono::TimeDelta;
-
 use super::{
-    queries::{KindRecipients, claim_due_notifications, delete_notifications_before},
+    queries::{KindRecipients, claim_due_notifications, delete_expired_batch},
     schemas::NotificationArrival,
 };
 use crate::{realtime::ServerEvent, state::AppState};
 
 pub const BATCH_SIZE: i64 = 1000;
-const RETENTION: TimeDelta = TimeDelta::days(30);
 
 /// Tells each recipient which kinds of notification became visible. An event holds nothing else, so
 /// a batch is one envelope per kind, and a delivery boundary cannot overflow the hub's channels.
@@ -32,7 +29,7 @@ pub async fn publish_due_notifications(state: &AppState) -> anyhow::Result<()> {
 }
 
 pub async fn delete_expired_notifications(state: &AppState) -> anyhow::Result<()> {
-    let cutoff = state.clock.now() - RETENTION;
-    while delete_notifications_before(&state.pool, cutoff, BATCH_SIZE).await? > 0 {}
+    let now = state.clock.now();
+    while delete_expired_batch(&state.pool, now, BATCH_SIZE).await? > 0 {}
     Ok(())
 }

@@ -19,12 +19,13 @@ pub async fn list_visible_notifications(
     upper_bound: Cursor,
 ) -> sqlx::Result<Vec<Notification>> {
     sqlx::query!(
-        r#"select id, kind as "kind: NotificationKind", is_read, visible_at, item_id, item_text,
+        r#"select id as "id!", kind as "kind!: NotificationKind", is_read as "is_read!",
+               visible_at as "visible_at!", item_id, item_text,
                color as "color: CardColor", actor_id, actor_nickname, actor_avatar_id,
                (select question from poll_questions question where id = question_id)
                    as "question: PollQuestion"
-           from notifications, find_notification_content(notifications, $2)
-           where user_id = $1 and (visible_at, id) < ($3, $4)
+           from list_notifications($1, $2) as notification, find_notification_content(notification, $2)
+           where (visible_at, id) < ($3, $4)
            order by visible_at desc, id desc
            limit $5"#,
         user_id,
@@ -59,7 +60,11 @@ pub async fn mark_read_until(
     last_visible_at: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "update notifications set is_read = true
+        "with read_votes as (
+             update votes set is_notification_read = true
+             where target_id = $1 and visible_at <= $2 and not is_read and not is_notification_read
+         )
+         update notifications set is_read = true
          where user_id = $1 and visible_at <= $2 and not is_read",
         user_id,
         last_visible_at,
@@ -76,17 +81,25 @@ pub async fn mark_read(
     notification_id: Uuid,
     now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
-        "update notifications set is_read = true
-         where id = $1 and user_id = $2
-             and exists (select from find_notification_content(notifications, $3))",
+    sqlx::query_scalar!(
+        r#"with visible as (
+               select id, visible_at
+               from list_notifications($2, $3) as notification,
+                   find_notification_content(notification, $3)
+               where id = $1
+           ), read_vote as (
+               update votes set is_notification_read = true where id = (select id from visible)
+           ), read_notification as (
+               update notifications set is_read = true
+               where user_id = $2 and visible_at = (select visible_at from visible) and id = $1
+           )
+           select exists (select from visible) as "exists!""#,
         notification_id,
         user_id,
         now,
     )
-    .execute(pool)
-    .await?;
-    Ok(result.rows_affected() == 1)
+    .fetch_one(pool)
+    .await
 }
 
 pub struct KindRecipients {
@@ -95,7 +108,7 @@ pub struct KindRecipients {
     pub recipient_ids: Vec<Uuid>,
 }
 
-/// Marks up to `batch_size` due notifications as published. The result is empty if none was due.
+/// Takes up to `batch_size` due notifications off the queue. The result is empty if none was due.
 pub async fn claim_due_notifications(
     pool: &PgPool,
     now: DateTime<Utc>,
@@ -106,16 +119,20 @@ pub async fn claim_due_notifications(
     sqlx::query_as!(
         KindRecipients,
         r#"with claimed as (
-               update notifications set is_published = true
-               where id = any(array(
-                   select id from notifications
-                   where not is_published and visible_at <= $1
-                   order by visible_at, user_id, id
+               delete from notification_queue as entry
+               where ctid = any(array(
+                   select ctid from notification_queue
+                   where visible_at <= $1
+                   order by visible_at, user_id, notification_id
                    limit $2
                    for update skip locked
                ))
-               returning kind, user_id,
-                   exists (select from find_notification_content(notifications, $1)) as is_visible
+               returning kind, user_id, (
+                   select true
+                   from list_notifications(entry.user_id, $1) as notification,
+                       find_notification_content(notification, $1)
+                   where (visible_at, id) = (entry.visible_at, entry.notification_id)
+               ) as is_visible
            )
            select kind as "kind!: NotificationKind",
                coalesce(array_agg(distinct user_id) filter (where is_visible), '{}')
@@ -130,22 +147,22 @@ pub async fn claim_due_notifications(
     .await
 }
 
-/// Deletes up to `batch_size` published notifications older than `cutoff`, and returns how many.
-pub async fn delete_notifications_before(
+/// Deletes up to `batch_size` notifications that have expired by `now`, and returns how many.
+pub async fn delete_expired_batch(
     pool: &PgPool,
-    cutoff: DateTime<Utc>,
+    now: DateTime<Utc>,
     batch_size: i64,
 ) -> sqlx::Result<u64> {
     let result = sqlx::query!(
         "delete from notifications
-         where id = any(array(
-             select id from notifications
-             where is_published and visible_at < $1
+         where ctid = any(array(
+             select ctid from notifications
+             where visible_at < get_notification_cutoff($1)
              order by visible_at
              limit $2
              for update skip locked
          ))",
-        cutoff,
+        now,
         batch_size,
     )
     .execute(pool)

@@ -1,5 +1,5 @@
 //! The write of a vote. It is the most frequent write, so it takes one statement, in place of a
-//! transaction around `apply_coin_transaction` and `create_notifications`.
+//! transaction around `apply_coin_transaction`.
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
@@ -17,7 +17,7 @@ pub struct NewVote<'a> {
     pub visible_at: DateTime<Utc>,
 }
 
-/// Stores the vote with its coins and its notification, opens the next poll and returns the balance.
+/// Stores the vote with its coins, queues its event, opens the next poll and returns the balance.
 /// Changes nothing and returns `None` if the poll is no longer open or the target is no friend.
 pub async fn record_vote(
     connection: &mut PgConnection,
@@ -27,13 +27,11 @@ pub async fn record_vote(
         voter, next_poll, ..
     } = vote;
     // The lock on the friendship makes a concurrent block wait, so that it deletes this vote too.
-    // The account is locked before the friendship, as in the transactions that end friendships.
     sqlx::query_scalar!(
         "with friendship as (
              select from friendships
              join students on students.id = friend_id
-             where user_id = (select id from users where id = $1 for no key update)
-                 and friend_id = $2
+             where user_id = $1 and friend_id = $2
              for key share of friendships
          ), voter as (
              update voters set last_voted_poll_id = poll_id,
@@ -42,25 +40,25 @@ pub async fn record_vote(
                  round_earned_coins = $11, round_locked_until = $12
              where user_id = $1 and poll_id = $3 and exists (select from friendship)
              returning user_id
-         ), account as (
-             update users set coins = coins + $13 where id = (select user_id from voter)
-             returning coins, school_id, gender, grade, class_no, nickname
+         ), wallet as (
+             update wallets set coins = coins + $13 where user_id = (select user_id from voter)
+             returning coins
          ), vote as (
              insert into votes (voter_id, target_id, question_id, option_ids, round_number,
                  visible_at, school_id, voter_gender, voter_grade, voter_class_no, voter_nickname)
              select $1, $2, $4, $5, $9,
                  $15, school_id, gender, snapshot_grade_hint(school_id, grade), class_no, nickname
-             from account
+             from users where id = (select user_id from voter)
              returning id
          ), ledger_row as (
              insert into coin_transactions
                  (user_id, amount, currency, reason, reference_id, created_at)
              select $1, $13, 'coin', 'vote', id, $14 from vote
-         ), notification as (
-             insert into notifications (user_id, kind, subject_id, visible_at)
-             select $2, 'vote', id, $15 from vote
+         ), queue_entry as (
+             insert into notification_queue (visible_at, user_id, notification_id, kind)
+             select $15, $2, id, 'vote' from vote
          )
-         select coins from account",
+         select coins from wallet",
         voter.id,
         vote.target_id,
         voter.poll_id,

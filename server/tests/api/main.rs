@@ -15,6 +15,7 @@ mod friends;
 mod inbox;
 mod interests;
 mod leaks;
+mod migrations;
 mod moderation;
 mod notifications;
 mod operations;

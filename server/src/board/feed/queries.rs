@@ -66,26 +66,35 @@ pub async fn list_own_posts(
     .await
 }
 
-/// Scans one school's posts, newest first, until the page is full. It matches substrings, because
-/// Korean attaches particles to words and most Korean words are too short for a trigram index.
+/// Scans the signatures of the school's posts, newest first, until the page is full. It matches
+/// substrings, because Korean attaches particles to words.
 pub async fn search_posts(
     pool: &PgPool,
     viewer_id: Uuid,
     search_text: &str,
     upper_bound: Cursor,
 ) -> sqlx::Result<Vec<VisiblePost>> {
-    let words = search_text.split_whitespace();
-    let patterns: Vec<String> = words.map(build_substring_pattern).collect();
-    // Outside a subquery, the planner expects no match and reads every post before sorting.
+    let words: Vec<&str> = search_text.split_whitespace().collect();
+    let patterns: Vec<String> = words.iter().copied().map(build_substring_pattern).collect();
+    // The limit in the subquery keeps the scan of signatures an index-only scan.
     sqlx::query_scalar!(
-        r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
-           where (created_at, id) < ($3, $4) and (select title || ' ' || body ilike all($2))
+        r#"select post as "post!: VisiblePost"
+           from posts as candidate,
+               lateral (
+                   select post from find_visible_posts($1) post
+                   where id = candidate.id and title || ' ' || body ilike all($2)
+                   limit 1
+               ) as matching
+           where school_id = (select school_id from users where id = $1)
+               and (created_at, id) < ($3, $4)
+               and search_signature | (select compute_search_signature($6)) = search_signature
            order by created_at desc, id desc limit $5"#,
         viewer_id,
         &patterns,
         upper_bound.timestamp,
         upper_bound.id,
         FETCH_LIMIT,
+        words.join(" "),
     )
     .fetch_all(pool)
     .await

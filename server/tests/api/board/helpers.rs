@@ -139,3 +139,9 @@ pub async fn delete_user_row(app: &TestApp, user: &TestUser) {
         .await
         .unwrap();
 }
+
+pub async fn create_titled_posts(app: &TestApp, author: &TestUser, titles: &[&str]) {
+    for title in titles {
+        create_post_with(app, author, json!({ "title": title })).await;
+    }
+}

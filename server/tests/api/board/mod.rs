@@ -10,4 +10,5 @@ mod limits;
 mod photos;
 mod posts;
 mod pseudonyms;
+mod search;
 mod visibility;

@@ -55,8 +55,9 @@ pub async fn insert_notifications(app: &TestApp, user: &TestUser, kind: &str, ro
 }
 
 pub async fn list_notification_kinds(app: &TestApp, student: &TestUser) -> Vec<String> {
-    sqlx::query_scalar("select kind::text from notifications where user_id = $1 order by 1")
+    sqlx::query_scalar("select kind::text from list_notifications($1, $2) order by 1")
         .bind(student.id)
+        .bind(app.state.clock.now())
         .fetch_all(&app.pool)
         .await
         .unwrap()

@@ -10,7 +10,7 @@ use sqlx::PgPool;
 use super::helpers::{
     assert_notified, build_event, collect_published_events, insert_notifications,
 };
-use crate::support::{MIGRATOR, TestApp, TestUser, list_field};
+use crate::{inbox::helpers::DeliveredVote, support::{MIGRATOR, TestApp, TestUser, list_field}};
 
 async fn start_with_due_rows(pool: PgPool, row_count: i64) -> (TestApp, TestUser) {
     let app = TestApp::new(pool).await;
@@ -50,17 +50,14 @@ async fn one_run_publishes_more_than_a_batch(pool: PgPool) {
 
     publish_due_notifications(&app.state).await.unwrap();
 
-    assert_eq!(
-        app.count_rows("notifications where not is_published").await,
-        0
-    );
+    assert_eq!(app.count_rows("notification_queue").await, 0);
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn locked_notification_is_left_for_the_next_run(pool: PgPool) {
     let (app, student) = start_with_due_rows(pool, 1).await;
     let mut transaction = app.pool.begin().await.unwrap();
-    let lock_query = sqlx::query("select from notifications for update");
+    let lock_query = sqlx::query("select from notification_queue for update");
     lock_query.execute(&mut *transaction).await.unwrap();
 
     assert!(collect_published_events(&app, &student).await.is_empty());
@@ -83,4 +80,16 @@ async fn only_notifications_older_than_30_days_are_deleted(pool: PgPool) {
         list_field(&student, "/notifications", "kind").await,
         json!(["report_removed"])
     );
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn vote_outlasts_its_notification(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let vote = DeliveredVote::create(&app).await;
+    app.clock.advance_by(TimeDelta::days(30));
+
+    delete_expired_notifications(&app.state).await.unwrap();
+
+    assert_notified(&app, &vote.target, None).await;
+    assert_eq!(list_field(&vote.target, "/inbox", "id").await, json!([vote.id]));
 }

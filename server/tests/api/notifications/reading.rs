@@ -95,3 +95,14 @@ async fn notification_of_another_student_is_not_found(pool: PgPool) {
     response.assert_error(404, "not_found");
     assert_eq!(get_unread_count(&vote.target).await, 1);
 }
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn marking_the_notification_of_a_vote_keeps_the_vote_unread(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let target = DeliveredVote::create(&app).await.target;
+
+    submit_read_mark(&target, &get_newest_notification(&target).await).await;
+
+    let expected_badges = json!({ "unreadVoteCount": 1, "unreadNotificationCount": 0 });
+    target.get("/badges").await.assert_json_contains(&expected_badges);
+}

@@ -85,24 +85,35 @@ impl Default for StudentOptions {
 impl TestApp {
     /// Creates an account that has only signed in.
     pub async fn create_account(&self) -> TestUser {
-        let id = Uuid::new_v4();
         let email = format!("{}@hallnote.test", Uuid::new_v4().simple());
         let now = self.state.clock.now();
-        let session_id = sqlx::query_scalar(
-            "with new_user as (insert into users (id, email, created_at) values ($1, $2, $3))
-             insert into sessions (user_id, expires_at) values ($1, $4) returning id",
+        sqlx::query(
+            "with new_user as (insert into users (email, created_at) values ($1, $2) returning id)
+             insert into sessions (user_id, expires_at) select id, $3 from new_user",
         )
-        .bind(id)
         .bind(&email)
         .bind(now)
         .bind(now + TimeDelta::days(90))
+        .execute(&self.pool)
+        .await
+        .unwrap();
+        self.load_account(&email).await
+    }
+
+    /// The account must have a session.
+    pub async fn load_account(&self, email: &str) -> TestUser {
+        let (id, session_id) = sqlx::query_as(
+            "select user_id, sessions.id from sessions join users on users.id = user_id
+             where email = $1",
+        )
+        .bind(email)
         .fetch_one(&self.pool)
         .await
         .unwrap();
 
         TestUser {
             id,
-            email,
+            email: email.to_owned(),
             session_id,
             server: self.server.clone(),
             state: self.state.clone(),

@@ -318,7 +318,7 @@ mod nothing_fabricated_or_missold {
         cast_vote(&voter, &friends[0]).await;
 
         let recipient_ids: Vec<Uuid> = sqlx::query_scalar(
-            "select target_id from votes union all select user_id from notifications",
+            "select target_id from votes union all select user_id from notification_queue",
         )
         .fetch_all(&app.pool)
         .await
