@@ -4,7 +4,7 @@ use std::io::Cursor;
 
 use anyhow::Context;
 use image::{
-    DynamicImage, ImageDecoder, ImageError, ImageReader, Rgba, RgbaImage,
+    DynamicImage, ImageDecoder, ImageError, ImageReader, Limits, Rgba, RgbaImage,
     codecs::jpeg::JpegEncoder, imageops,
 };
 
@@ -13,6 +13,8 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 const MAX_PIXEL_COUNT: u64 = 25_000_000;
 /// 8-bit RGBA at the pixel limit. A 16-bit PNG reaches this limit first.
 const MAX_DECODED_BYTES: u64 = MAX_PIXEL_COUNT * 4;
+/// Bounds the metadata and one row of a PNG file. Both are compressed, so the file's size does not.
+const MAX_DECODER_BUFFER_BYTES: u64 = 32 * 1024 * 1024;
 const FULL_EDGE_PIXELS: u32 = 2048;
 const THUMBNAIL_EDGE_PIXELS: u32 = 640;
 const JPEG_QUALITY: u8 = 82;
@@ -25,16 +27,7 @@ pub struct EncodedPhoto {
 
 /// Converts a JPEG or PNG file, recognized by its content, to upright and opaque JPEG files.
 pub fn reencode_photo(file: &[u8]) -> ApiResult<EncodedPhoto> {
-    let mut decoder = ImageReader::new(Cursor::new(file))
-        .with_guessed_format()
-        .map_err(ImageError::from)?
-        .into_decoder()?;
-    let (width, height) = decoder.dimensions();
-    let pixel_count = u64::from(width) * u64::from(height);
-    if pixel_count > MAX_PIXEL_COUNT || decoder.total_bytes() > MAX_DECODED_BYTES {
-        return Err(ErrorCode::PhotoTooLarge.into());
-    }
-
+    let mut decoder = open_decoder(file)?;
     let orientation = decoder.orientation()?;
     let mut image = downscale_image(DynamicImage::from_decoder(decoder)?, FULL_EDGE_PIXELS);
     image.apply_orientation(orientation);
@@ -44,6 +37,24 @@ pub fn reencode_photo(file: &[u8]) -> ApiResult<EncodedPhoto> {
         full: encode_jpeg(&image)?,
         thumbnail: encode_jpeg(&downscale_image(image, THUMBNAIL_EDGE_PIXELS))?,
     })
+}
+
+/// Reads the header, and refuses a file whose decoding would exceed a limit.
+fn open_decoder(file: &[u8]) -> ApiResult<impl ImageDecoder> {
+    let mut limits = Limits::default();
+    limits.max_alloc = Some(MAX_DECODER_BUFFER_BYTES);
+    let mut reader = ImageReader::new(Cursor::new(file))
+        .with_guessed_format()
+        .map_err(ImageError::from)?;
+    reader.limits(limits);
+
+    let decoder = reader.into_decoder()?;
+    let (width, height) = decoder.dimensions();
+    let pixel_count = u64::from(width) * u64::from(height);
+    if pixel_count > MAX_PIXEL_COUNT || decoder.total_bytes() > MAX_DECODED_BYTES {
+        return Err(ErrorCode::PhotoTooLarge.into());
+    }
+    Ok(decoder)
 }
 
 fn downscale_image(image: DynamicImage, max_edge_pixels: u32) -> DynamicImage {

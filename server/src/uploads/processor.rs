@@ -14,9 +14,7 @@ use tokio::{
 use super::encoding::{EncodedPhoto, reencode_photo};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
-const MAX_PHOTO_BYTES: usize = 10 * 1024 * 1024;
-/// One photo, plus the multipart framing and a few text fields.
-pub const MAX_PHOTO_FORM_BYTES: usize = MAX_PHOTO_BYTES + 16 * 1024;
+pub(super) const MAX_PHOTO_BYTES: usize = 10 * 1024 * 1024;
 const MAX_BUFFERED_BYTES: usize = 24 * MAX_PHOTO_BYTES;
 const MAX_CONCURRENT_DECODERS: usize = 2;
 const RECEIVE_TIMEOUT: Duration = Duration::from_secs(120);

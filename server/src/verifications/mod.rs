@@ -8,15 +8,15 @@ mod rules_acceptance;
 mod schemas;
 mod school_change;
 
-use axum::extract::DefaultBodyLimit;
+use axum::middleware::map_request;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-use crate::{state::AppState, uploads::processor::MAX_PHOTO_FORM_BYTES};
+use crate::{state::AppState, uploads::body_limit::raise_multipart_body_limit};
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(handlers::create_verification))
-        .layer(DefaultBodyLimit::max(MAX_PHOTO_FORM_BYTES))
         .routes(routes!(rules_acceptance::accept_community_rules))
         .routes(routes!(school_change::start_school_change))
+        .layer(map_request(raise_multipart_body_limit))
 }

@@ -6,6 +6,7 @@ use image::{
 };
 
 pub const EXIF_ARTIST: &[u8] = b"Yuna Kim\0";
+pub const MAX_PHOTO_BYTES: usize = 10 * 1024 * 1024;
 
 /// 64×32 pixels: the left half is black and the right half white.
 fn generate_image() -> DynamicImage {
@@ -14,6 +15,12 @@ fn generate_image() -> DynamicImage {
 
 pub fn generate_jpeg() -> Vec<u8> {
     generate_jpeg_with_exif(1)
+}
+
+pub fn generate_padded_jpeg(byte_count: usize) -> Vec<u8> {
+    let mut file = generate_jpeg();
+    file.resize(byte_count, 0);
+    file
 }
 
 pub fn generate_jpeg_with_exif(orientation: u8) -> Vec<u8> {

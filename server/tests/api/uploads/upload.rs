@@ -10,17 +10,9 @@ use super::{
     helpers::{
         count_objects, download_image, start_app_with_failing_store, upload_file, upload_photo,
     },
-    images::{encode_png, generate_jpeg},
+    images::{MAX_PHOTO_BYTES, encode_png, generate_jpeg, generate_padded_jpeg},
 };
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
-
-const MAX_PHOTO_BYTES: usize = 10 * 1024 * 1024;
-
-fn generate_padded_jpeg(byte_count: usize) -> Vec<u8> {
-    let mut file = generate_jpeg();
-    file.resize(byte_count, 0);
-    file
-}
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn large_photo_is_downscaled_for_each_variant(pool: PgPool) {
@@ -104,6 +96,26 @@ async fn pixel_limit_is_checked_before_decoding(pool: PgPool) {
     upload_file(&student, file)
         .await
         .assert_error(413, "photo_too_large");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn png_row_over_32_mib_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let student = app.create_student("Yuna").await;
+
+    let response = upload_file(&student, encode_png(RgbaImage::new(9_000_000, 1))).await;
+
+    response.assert_error(413, "photo_too_large");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn png_pixels_over_32_mib_are_accepted(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let student = app.create_student("Yuna").await;
+
+    let response = upload_file(&student, encode_png(RgbaImage::new(30_000, 300))).await;
+
+    response.assert_status_ok();
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -4,7 +4,9 @@ use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::helpers::{create_applicant, send_distant_location, verify_by_location};
+use super::helpers::{
+    build_location_body, create_applicant, send_distant_location, verify_by_location,
+};
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -86,4 +88,16 @@ async fn school_can_turn_the_location_check_off(pool: PgPool) {
     let response = verify_by_location(&applicant, app.school_id).await;
 
     response.assert_error(403, "location_check_unavailable");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn json_body_over_256_kib_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let applicant = create_applicant(&app).await;
+    let mut body = build_location_body(app.school_id);
+    body["padding"] = json!("a".repeat(256 * 1024));
+
+    let response = applicant.post("/verifications").json(&body).await;
+
+    response.assert_error(413, "body_too_large");
 }

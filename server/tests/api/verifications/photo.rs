@@ -11,8 +11,9 @@ use super::helpers::{
 };
 use crate::{
     support::{MIGRATOR, ResponseExt, TestApp},
-    uploads::helpers::{
-        build_file_part, count_objects, download_photo, start_app_with_failing_store,
+    uploads::{
+        helpers::{build_file_part, count_objects, download_photo, start_app_with_failing_store},
+        images::{MAX_PHOTO_BYTES, generate_padded_jpeg},
     },
 };
 
@@ -143,6 +144,18 @@ async fn form_without_a_photo_names_the_field(pool: PgPool) {
         .await;
 
     response.assert_json_contains(&json!({ "code": "invalid_request", "field": "photo" }));
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn file_at_the_size_limit_is_accepted(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let applicant = create_applicant(&app).await;
+    let file_part = build_file_part(generate_padded_jpeg(MAX_PHOTO_BYTES));
+    let form = build_enrollment_form(app.school_id).add_part("photo", file_part);
+
+    let response = applicant.post("/verifications").multipart(form).await;
+
+    response.assert_status_ok();
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
