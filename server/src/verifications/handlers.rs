@@ -18,7 +18,7 @@ use crate::{
     extract::{Json, JsonOrMultipart, Multipart},
     rate_limit::RateLimit,
     state::AppState,
-    uploads::{attachments::attach_uploads, store::store_photo},
+    uploads::{attachments::attach_uploads, processor::BufferedFile, store::store_photo},
 };
 
 const LOCATION_CHECKS_PER_ACCOUNT: RateLimit = RateLimit {
@@ -104,7 +104,7 @@ async fn submit_id_photo(state: &AppState, user_id: Uuid, multipart: Multipart) 
         class_no: form.class_no,
     };
     check_request(state, user_id, &enrollment).await?;
-    let photo_id = store_photo(state, user_id, form.photo).await?;
+    let photo_id = store_id_photo(state, user_id, form.photo).await?;
 
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
@@ -113,6 +113,17 @@ async fn submit_id_photo(state: &AppState, user_id: Uuid, multipart: Multipart) 
     queries::insert_photo_verification(&mut transaction, user_id, form.school_id, photo_id, now)
         .await?;
     Ok(transaction.commit().await?)
+}
+
+/// Retries during an outage of the store must not exhaust the student's attempts for the day.
+async fn store_id_photo(state: &AppState, user_id: Uuid, file: BufferedFile) -> ApiResult<Uuid> {
+    let result = store_photo(state, user_id, file).await;
+    if let Err(error) = &result
+        && error.code == ErrorCode::PhotoStoreUnavailable
+    {
+        ID_PHOTOS_PER_ACCOUNT.refund_request(state, user_id).await?;
+    }
+    result
 }
 
 /// Refuses a request that cannot succeed, before it uses a location attempt or stores a photo.

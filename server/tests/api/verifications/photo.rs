@@ -180,3 +180,31 @@ async fn store_failure_leaves_the_account_unverified(pool: PgPool) {
     response.assert_error(503, "photo_store_unavailable");
     assert_eq!(applicant.get_json("/me").await["status"], "unverified");
 }
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn eleventh_photo_of_a_day_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let applicant = create_applicant(&app).await;
+    for _ in 0..10 {
+        submit_id_photo(&applicant, app.school_id)
+            .await
+            .assert_status_ok();
+    }
+
+    let response = submit_id_photo(&applicant, app.school_id).await;
+
+    response.assert_error(429, "rate_limited");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn store_failures_do_not_count_toward_the_limit(pool: PgPool) {
+    let (app, _store_root) = start_app_with_failing_store(pool).await;
+    let applicant = create_applicant(&app).await;
+    for _ in 0..10 {
+        submit_id_photo(&applicant, app.school_id).await;
+    }
+
+    let response = submit_id_photo(&applicant, app.school_id).await;
+
+    response.assert_error(503, "photo_store_unavailable");
+}
