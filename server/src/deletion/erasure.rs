@@ -1,20 +1,25 @@
 //! The job that erases closed accounts.
 
+use anyhow::ensure;
 use uuid::Uuid;
 
 use super::{content, moderation_records, queries, votes};
 use crate::{reports::snapshots::erase_author_snapshots, state::AppState};
 
-/// Erases each account whose request is due. A request that fails stays due and delays no other.
+/// Erases each account whose request is due. A request that fails stays due and delays no other,
+/// but fails the run, so that the job's metric shows it.
 pub async fn erase_due_accounts(state: &AppState) -> anyhow::Result<()> {
+    let mut failure_count = 0;
     for request_id in queries::list_due_request_ids(&state.pool, state.clock.now()).await? {
         if state.shutdown.is_cancelled() {
             break;
         }
         if let Err(error) = erase_account(state, request_id).await {
-            tracing::error!(%request_id, %error, "erasure failed");
+            tracing::error!(deletion_request_id = %request_id, %error, "erasure failed");
+            failure_count += 1;
         }
     }
+    ensure!(failure_count == 0, "{failure_count} erasures failed");
     Ok(())
 }
 
