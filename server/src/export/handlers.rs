@@ -1,6 +1,6 @@
 //! HTTP handlers for the data export.
 
-use axum::{extract::State, http::header, response::IntoResponse};
+use axum::extract::State;
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -25,7 +25,7 @@ const EXPORTS_PER_ACCOUNT: RateLimit = RateLimit {
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct DataExport {
+pub struct DataExport {
     exported_at: DateTime<Utc>,
     account: Me,
     received_votes: Vec<ReceivedVote>,
@@ -41,13 +41,13 @@ struct DataExport {
 pub async fn export_own_data(
     State(state): State<AppState>,
     user: AuthenticatedUser,
-) -> ApiResult<impl IntoResponse> {
+) -> ApiResult<Json<DataExport>> {
     EXPORTS_PER_ACCOUNT.count_request(&state, user.id).await?;
 
     let now = state.clock.now();
     let votes = queries::list_received_votes(&state.pool, user.id, now).await?;
     let photo_ids = queries::list_photo_ids(&state.pool, user.id).await?;
-    let export = DataExport {
+    Ok(Json(DataExport {
         exported_at: now,
         account: load_me(&state, user.id).await?,
         received_votes: votes.into_iter().map(ReceivedVote::from).collect(),
@@ -56,6 +56,5 @@ pub async fn export_own_data(
             .map(|photo_id| Photo::new(&state, photo_id))
             .collect(),
         records: queries::load_records(&state.pool, user.id, now).await?,
-    };
-    Ok(([(header::CACHE_CONTROL, "no-store")], Json(export)))
+    }))
 }
