@@ -68,7 +68,7 @@ async fn post_is_invisible_to_the_moderator_of_another_school(pool: PgPool) {
     let (app, author, _) = start_board(pool).await;
     let post = create_post(&app, &author, Anonymous).await;
 
-    let moderator = app.create_moderator(app.create_school().await).await;
+    let moderator = app.create_moderator_of_another_school().await;
 
     moderator
         .get(&get_post_path(&post))

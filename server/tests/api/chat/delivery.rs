@@ -178,7 +178,7 @@ async fn members_on_two_processes_get_gapless_sequence_numbers(pool: PgPool) {
     let mut chat = Conversation::new(pool.clone()).await;
     let second_app = TestApp::new(pool).await;
     let mut recipient_socket = second_app.connect_socket(&chat.recipient).await;
-    let send_ten = async |socket: &mut TestSocket| {
+    let send_ten_messages = async |socket: &mut TestSocket| {
         for _ in 0..10 {
             socket
                 .send_message(build_text_request(chat.thread_id, "hello"))
@@ -186,7 +186,10 @@ async fn members_on_two_processes_get_gapless_sequence_numbers(pool: PgPool) {
         }
     };
 
-    tokio::join!(send_ten(&mut chat.socket), send_ten(&mut recipient_socket));
+    tokio::join!(
+        send_ten_messages(&mut chat.socket),
+        send_ten_messages(&mut recipient_socket)
+    );
 
     let messages = chat.fetch_messages(&chat.recipient).await;
     assert_eq!(

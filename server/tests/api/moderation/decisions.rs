@@ -116,13 +116,13 @@ async fn reporter_is_notified_of_a_dismissal(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn concurrent_decisions_have_one_result(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
-    let colleague = school.app.create_moderator(school.app.school_id).await;
+    let second_moderator = school.app.create_moderator(school.app.school_id).await;
     let post = school.create_target("post").await;
     let case_id = school.report_target(post).await;
 
     let responses = tokio::join!(
         submit_decision(&school.moderator, case_id, json!({ "action": "hide" })),
-        submit_decision(&colleague, case_id, json!({ "action": "dismiss" })),
+        submit_decision(&second_moderator, case_id, json!({ "action": "dismiss" })),
     );
 
     assert_eq!(
@@ -137,10 +137,7 @@ async fn concurrent_decisions_have_one_result(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn moderator_of_another_school_cannot_decide(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
-    let outsider = school
-        .app
-        .create_moderator(school.app.create_school().await)
-        .await;
+    let outsider = school.app.create_moderator_of_another_school().await;
     let case_id = school.create_case("post").await;
 
     let response = submit_decision(&outsider, case_id, json!({ "action": "hide" })).await;

@@ -91,10 +91,7 @@ async fn grant_refuses_a_student_in_any_status(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn grant_refuses_a_moderator_of_another_school(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
-    let outsider = school
-        .app
-        .create_moderator(school.app.create_school().await)
-        .await;
+    let outsider = school.app.create_moderator_of_another_school().await;
 
     assert!(grant_role(&school.app, &outsider.email).await.is_err());
 }
@@ -130,15 +127,15 @@ async fn revocation_ends_the_sessions(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn revocation_keeps_the_history(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
-    let colleague = school.app.create_moderator(school.app.school_id).await;
+    let second_moderator = school.app.create_moderator(school.app.school_id).await;
     school.decide_new_case("post", "hide").await;
-    let actions = list_actions(&colleague).await;
+    let actions = list_actions(&second_moderator).await;
 
     revoke_moderator(&school.app.pool, &school.moderator.email)
         .await
         .unwrap();
 
-    assert_eq!(list_actions(&colleague).await, actions);
+    assert_eq!(list_actions(&second_moderator).await, actions);
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -12,7 +12,7 @@ use crate::{
 };
 
 #[sqlx::test(migrator = "MIGRATOR")]
-async fn student_is_unverified_at_once_and_cannot_use_the_location_check(pool: PgPool) {
+async fn requirement_is_published_to_the_student(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
     let case_id = school.create_case("user").await;
     let mut socket = school.app.connect_socket(&school.author).await;
@@ -20,7 +20,15 @@ async fn student_is_unverified_at_once_and_cannot_use_the_location_check(pool: P
     decide_case(&school.moderator, case_id, "require_photo").await;
 
     socket.expect_event("account:changed").await;
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn student_cannot_use_the_location_check(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    school.decide_new_case("user", "require_photo").await;
+
     let response = verify_by_location(&school.author, school.app.school_id).await;
+
     response.assert_error(403, "location_check_unavailable");
 }
 

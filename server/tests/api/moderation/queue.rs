@@ -84,10 +84,7 @@ async fn lists_of_another_school_are_empty(pool: PgPool) {
     create_cases(&school, &["spam"]).await;
     submit_id_photo(&create_applicant(&school.app).await, school.app.school_id).await;
 
-    let outsider = school
-        .app
-        .create_moderator(school.app.create_school().await)
-        .await;
+    let outsider = school.app.create_moderator_of_another_school().await;
 
     for list_name in ["cases", "verifications", "actions", "suspensions"] {
         let path = format!("/moderation/{list_name}");

@@ -3,12 +3,21 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use super::helpers::*;
 use crate::{
     reports::helpers::ModeratedSchool,
     support::{MIGRATOR, ResponseExt},
 };
+
+/// Suspends the author until lifted, and returns the ID of the case.
+async fn start_with_suspension(pool: PgPool) -> (ModeratedSchool, Uuid) {
+    let school = ModeratedSchool::new(pool).await;
+    let case_id = school.create_case("post").await;
+    suspend_author(&school.moderator, case_id, "until_lifted").await;
+    (school, case_id)
+}
 
 async fn get_own_suspension(school: &ModeratedSchool) -> Value {
     school.author.get_json("/me").await["suspension"].take()
@@ -51,14 +60,23 @@ async fn suspension_hides_the_item(pool: PgPool) {
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
-async fn suspension_and_lift_are_published_to_the_author(pool: PgPool) {
+async fn suspension_is_published_to_the_author(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
     let case_id = school.create_case("answer").await;
     let mut socket = school.app.connect_socket(&school.author).await;
 
     suspend_author(&school.moderator, case_id, "one_day").await;
+
     socket.expect_event("account:changed").await;
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn lift_is_published_to_the_author(pool: PgPool) {
+    let (school, case_id) = start_with_suspension(pool).await;
+    let mut socket = school.app.connect_socket(&school.author).await;
+
     submit_lift(&school.moderator, case_id).await;
+
     socket.expect_event("account:changed").await;
 }
 
@@ -87,9 +105,7 @@ async fn ended_suspension_leaves_the_active_list(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn lift_ends_the_suspension(pool: PgPool) {
-    let school = ModeratedSchool::new(pool).await;
-    let case_id = school.create_case("post").await;
-    suspend_author(&school.moderator, case_id, "until_lifted").await;
+    let (school, case_id) = start_with_suspension(pool).await;
 
     submit_lift(&school.moderator, case_id)
         .await
@@ -101,9 +117,7 @@ async fn lift_ends_the_suspension(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn concurrent_lifts_are_logged_once(pool: PgPool) {
-    let school = ModeratedSchool::new(pool).await;
-    let case_id = school.create_case("post").await;
-    suspend_author(&school.moderator, case_id, "until_lifted").await;
+    let (school, case_id) = start_with_suspension(pool).await;
 
     let responses = tokio::join!(
         submit_lift(&school.moderator, case_id),
@@ -122,13 +136,8 @@ async fn concurrent_lifts_are_logged_once(pool: PgPool) {
 
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn moderator_of_another_school_cannot_lift(pool: PgPool) {
-    let school = ModeratedSchool::new(pool).await;
-    let outsider = school
-        .app
-        .create_moderator(school.app.create_school().await)
-        .await;
-    let case_id = school.create_case("post").await;
-    suspend_author(&school.moderator, case_id, "until_lifted").await;
+    let (school, case_id) = start_with_suspension(pool).await;
+    let outsider = school.app.create_moderator_of_another_school().await;
 
     submit_lift(&outsider, case_id)
         .await

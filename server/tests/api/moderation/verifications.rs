@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use super::helpers::*;
 use crate::{
     reports::helpers::ModeratedSchool,
-    support::{MIGRATOR, ResponseExt, TestUser},
+    support::{MIGRATOR, ResponseExt, TestUser, list_field},
     uploads::helpers::{count_objects, download_photo},
     verifications::helpers::{create_applicant, submit_id_photo},
 };
@@ -35,7 +35,17 @@ async fn queue_entry_has_the_photo_and_the_claimed_class(pool: PgPool) {
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
-async fn approval_verifies_and_notifies_the_student(pool: PgPool) {
+async fn approval_verifies_the_student(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    let (applicant, verification) = create_verification(&school).await;
+
+    submit_approval(&school.moderator, &verification).await;
+
+    assert_eq!(applicant.get_json("/me").await["status"], "verified");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn approval_is_published_to_the_student(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
     let (applicant, verification) = create_verification(&school).await;
     let mut socket = school.app.connect_socket(&applicant).await;
@@ -43,14 +53,17 @@ async fn approval_verifies_and_notifies_the_student(pool: PgPool) {
     submit_approval(&school.moderator, &verification).await;
 
     socket.expect_event("account:changed").await;
-    assert_eq!(applicant.get_json("/me").await["status"], "verified");
-    assert_eq!(
-        school
-            .app
-            .count_rows("notifications where kind = 'verification_approved'")
-            .await,
-        1
-    );
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn approval_notifies_the_student(pool: PgPool) {
+    let school = ModeratedSchool::new(pool).await;
+    let (applicant, verification) = create_verification(&school).await;
+
+    submit_approval(&school.moderator, &verification).await;
+
+    let kinds = list_field(&applicant, "/notifications", "kind").await;
+    assert_eq!(kinds, json!(["verification_approved"]));
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -96,12 +109,12 @@ async fn either_decision_deletes_the_id_photo(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn concurrent_decisions_have_one_result(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
-    let colleague = school.app.create_moderator(school.app.school_id).await;
+    let second_moderator = school.app.create_moderator(school.app.school_id).await;
     let (applicant, verification) = create_verification(&school).await;
 
     let responses = tokio::join!(
         submit_approval(&school.moderator, &verification),
-        submit_rejection(&colleague, &verification, "Too blurry"),
+        submit_rejection(&second_moderator, &verification, "Too blurry"),
     );
 
     let is_verified = applicant.get_json("/me").await["status"] == "verified";
@@ -124,10 +137,7 @@ async fn replaced_photo_cannot_be_approved(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn moderator_of_another_school_cannot_approve(pool: PgPool) {
     let school = ModeratedSchool::new(pool).await;
-    let outsider = school
-        .app
-        .create_moderator(school.app.create_school().await)
-        .await;
+    let outsider = school.app.create_moderator_of_another_school().await;
     let (applicant, verification) = create_verification(&school).await;
 
     let response = submit_approval(&outsider, &verification).await;

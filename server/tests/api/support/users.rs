@@ -171,4 +171,8 @@ impl TestApp {
         .unwrap();
         user
     }
+
+    pub async fn create_moderator_of_another_school(&self) -> TestUser {
+        self.create_moderator(self.create_school().await).await
+    }
 }

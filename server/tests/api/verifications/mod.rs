@@ -5,4 +5,4 @@ pub mod helpers;
 mod location;
 mod photo;
 mod reverification;
-pub mod school_change;
+mod school_change;
