@@ -106,3 +106,17 @@ async fn run_store_operation<T>(
     }
     Err(ErrorCode::PhotoStoreUnavailable.into())
 }
+
+#[cfg(test)]
+mod tests {
+    use std::future::pending;
+
+    use super::*;
+
+    #[tokio::test(start_paused = true)]
+    async fn stalled_operation_times_out() {
+        let error = run_store_operation::<()>(pending()).await.unwrap_err();
+
+        assert_eq!(error.code, ErrorCode::PhotoStoreUnavailable);
+    }
+}

@@ -2,6 +2,7 @@
 
 mod callers;
 mod fixture;
+mod nul_characters;
 mod openapi;
 mod rules;
 mod runner;

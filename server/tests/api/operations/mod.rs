@@ -1,5 +1,6 @@
 //! Tests of what an operator relies on.
 
+mod health;
 mod metrics;
 mod middleware;
 mod migration_check;
