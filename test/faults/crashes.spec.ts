@@ -15,18 +15,32 @@ const FAULT_INTERVAL_MS = 1000;
 const DOWNTIME_STEP_MS = 1500;
 const LOAD_TIMEOUT_MS = 10 * 60_000;
 
-async function injectFaults({ cluster, replaceServer }: Deployment) {
+/** Throws unless messages and votes are being stored, so that no fault meets an idle system. */
+async function waitUntilLoadProgresses({ database }: Deployment) {
+	await setTimeout(FAULT_INTERVAL_MS);
+	const startedAt = new Date();
+	await waitUntil('the load stores a new message and a new vote', async () => {
+		const { rowCount } = await database.query(
+			`select where exists (select from messages where created_at > $1)
+				and exists (select from coin_transactions where reason = 'vote' and created_at > $1)`,
+			[startedAt],
+		);
+		return rowCount === 1;
+	});
+}
+
+async function injectFaults(deployment: Deployment) {
 	for (let restartIndex = 0; restartIndex < RESTART_COUNT; restartIndex++) {
 		for (let killIndex = 0; killIndex < KILL_COUNT / RESTART_COUNT; killIndex++) {
-			await setTimeout(FAULT_INTERVAL_MS);
-			await replaceServer(killIndex % 2, 'SIGKILL');
+			await waitUntilLoadProgresses(deployment);
+			await deployment.replaceServer(killIndex % 2, 'SIGKILL');
 		}
-		await setTimeout(FAULT_INTERVAL_MS);
-		await cluster.stop(restartIndex % 2 === 0 ? 'immediate' : 'fast');
+		await waitUntilLoadProgresses(deployment);
+		await deployment.cluster.stop(restartIndex % 2 === 0 ? 'immediate' : 'fast');
 		await setTimeout(restartIndex * DOWNTIME_STEP_MS);
-		await cluster.start();
-		await setTimeout(FAULT_INTERVAL_MS);
+		await deployment.cluster.start();
 	}
+	await waitUntilLoadProgresses(deployment);
 }
 
 describe(`${KILL_COUNT} server kills and ${RESTART_COUNT} PostgreSQL restarts under load`, () => {
@@ -56,7 +70,7 @@ describe(`${KILL_COUNT} server kills and ${RESTART_COUNT} PostgreSQL restarts un
 
 	after(() => deployment.stop());
 
-	it('stores messages, votes and purchases between the faults', async (context) => {
+	it('stores messages, votes and purchases', async (context) => {
 		const [counts] = await queryRows(
 			`select (select count(*) from messages) as messages, (select count(*) from votes) as votes,
 				(select count(*) from coin_transactions where reason = 'hint') as purchases`,
@@ -89,14 +103,15 @@ describe(`${KILL_COUNT} server kills and ${RESTART_COUNT} PostgreSQL restarts un
 		const storedRows = await queryRows('select from messages where id = any($1)', [receivedIds]);
 
 		context.diagnostic(`${receivedIds.length} messages arrived as events`);
+		assert.notEqual(receivedIds.length, 0);
 		assert.equal(storedRows.length, receivedIds.length);
 	});
 
-	it('keeps each acknowledged vote', async () => {
+	it('keeps each acknowledged vote once', async () => {
 		for (const { student, acknowledgedVoteCount } of voteLogs) {
 			const votes = await queryRows('select from votes where voter_id = $1', [student.id]);
 
-			assert.ok(votes.length >= acknowledgedVoteCount);
+			assert.equal(votes.length, acknowledgedVoteCount);
 		}
 	});
 
@@ -105,6 +120,16 @@ describe(`${KILL_COUNT} server kills and ${RESTART_COUNT} PostgreSQL restarts un
 			`select id from users
 			where (select count(*) from votes where voter_id = users.id)
 				<> (select count(*) from coin_transactions where user_id = users.id and reason = 'vote')`,
+		);
+
+		assert.deepEqual(mismatches, []);
+	});
+
+	it('charges each open hint once', async () => {
+		const mismatches = await queryRows(
+			`select id from users
+			where (select count(*) from votes where target_id = users.id and class_hint_open)
+				<> (select count(*) from coin_transactions where user_id = users.id and reason = 'hint')`,
 		);
 
 		assert.deepEqual(mismatches, []);

@@ -45,6 +45,16 @@ describe('two server processes', () => {
 		);
 	}
 
+	/** Resolves once process 0 waits for the body of the returned request. */
+	async function startRefreshRequest() {
+		const pendingRequest = request(`${getServerUrl(0)}/auth/refresh`, {
+			method: 'POST',
+			headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
+		});
+		await once(pendingRequest, 'continue');
+		return pendingRequest;
+	}
+
 	it('relay a message', TEST_OPTIONS, assertMessageIsRelayed);
 
 	it('close the socket of a session that signed out on the other', TEST_OPTIONS, async () => {
@@ -157,12 +167,22 @@ describe('two server processes', () => {
 		assert.equal(await socket.closed, 1001);
 	});
 
+	it('finish a request in progress on SIGTERM', TEST_OPTIONS, async () => {
+		const [student] = await createFriendGroup(deployment, 1);
+		const socket = await TestSocket.connect(getServerUrl(0), student);
+		const pendingRequest = await startRefreshRequest();
+
+		const replacement = deployment.replaceServer(0, 'SIGTERM');
+		// The closed socket shows that the shutdown has begun.
+		await socket.closed;
+		pendingRequest.end(JSON.stringify({ refreshToken: student.refreshToken }));
+
+		const [[response]] = await Promise.all([once(pendingRequest, 'response'), replacement]);
+		assert.equal(response.statusCode, 200);
+	});
+
 	it('exit on SIGTERM although a request body never arrives', TEST_OPTIONS, async () => {
-		const stalledRequest = request(`${getServerUrl(0)}/auth/refresh`, {
-			method: 'POST',
-			headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
-		});
-		await once(stalledRequest, 'continue');
+		const stalledRequest = await startRefreshRequest();
 
 		const [[error]] = await Promise.all([
 			once(stalledRequest, 'error'),

@@ -5,7 +5,6 @@ import { openThread, type SignedInStudent } from './students';
 import { TestSocket } from './TestSocket';
 import { waitUntil } from './waitUntil';
 
-const MAX_MESSAGE_COUNT = 5000;
 const SEND_INTERVAL_MS = 20;
 
 export interface ChatLog {
@@ -43,7 +42,7 @@ export async function runChatLoad(
 		return ack;
 	}
 
-	while (!stopSignal.aborted && acknowledgedMessages.length < MAX_MESSAGE_COUNT) {
+	while (!stopSignal.aborted) {
 		const request = { threadId, clientId: randomUUID(), text: 'See you at lunch' };
 		acknowledgedMessages.push(await waitUntil('a message is stored', () => attemptSend(request)));
 		await setTimeout(SEND_INTERVAL_MS);

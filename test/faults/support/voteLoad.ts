@@ -2,8 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 import type { Schemas } from '../../../src/api/types';
 import type { Deployment } from './deployment';
 import { createApi, type SignedInStudent } from './students';
+import { waitUntil } from './waitUntil';
 
-const MAX_STEP_COUNT = 2000;
 const STEP_INTERVAL_MS = 50;
 
 export interface VoteLog {
@@ -28,10 +28,19 @@ export async function runVoteLoad(
 		},
 	});
 
+	/** Returns undefined if the vote may or may not have been stored. */
+	async function attemptVote(body: Schemas['CastVoteRequest']) {
+		const result = await api.POST('/votes', { body }).catch(() => undefined);
+		return result && result.response.status < 500 ? result : undefined;
+	}
+
 	async function castVote(poll: Schemas['Poll']) {
 		const body = { pollId: poll.id, targetId: poll.options[0].id };
-		const { response } = await api.POST('/votes', { body });
-		log.acknowledgedVoteCount += Number(response.ok);
+		const { error } = await waitUntil('a vote is stored or refused', () => attemptVote(body));
+		// `duplicate_vote` acknowledges an earlier attempt.
+		if (!error || error.code === 'duplicate_vote') {
+			log.acknowledgedVoteCount++;
+		}
 	}
 
 	async function buyHint() {
@@ -57,7 +66,7 @@ export async function runVoteLoad(
 		}
 	}
 
-	for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT && !stopSignal.aborted; stepIndex++) {
+	while (!stopSignal.aborted) {
 		// A step throws when its server process or PostgreSQL is down.
 		await runStep().catch(() => {});
 		await setTimeout(STEP_INTERVAL_MS);
