@@ -137,8 +137,9 @@ describe(`${KILL_COUNT} server kills and ${RESTART_COUNT} PostgreSQL restarts un
 
 	it('keeps every balance equal to its ledger', async () => {
 		const mismatches = await queryRows(
-			`select id from users
-			where coins <> (select coalesce(sum(amount), 0) from coin_transactions where user_id = users.id)`,
+			`select user_id from wallets where coins <> (
+				select coalesce(sum(amount), 0) from coin_transactions where user_id = wallets.user_id
+			)`,
 		);
 
 		assert.deepEqual(mismatches, []);
@@ -153,7 +154,7 @@ describe(`${KILL_COUNT} server kills and ${RESTART_COUNT} PostgreSQL restarts un
 
 	it('resumes the notification job', async () => {
 		await waitUntil('every notification is published', async () => {
-			const rows = await queryRows('select from notifications where not is_published');
+			const rows = await queryRows('select from notification_queue');
 			return rows.length === 0;
 		});
 	});

@@ -128,7 +128,7 @@ describe('two server processes', () => {
 		});
 
 		const { rows } = await database.query(
-			'select distinct prime_coins from users where id = any($1)',
+			'select distinct prime_coins from wallets where user_id = any($1)',
 			[studentIds],
 		);
 		assert.deepEqual(rows, [{ prime_coins: 30 }]);
@@ -138,7 +138,9 @@ describe('two server processes', () => {
 		const [student] = await createFriendGroup(deployment, 1);
 		const sockets = await connectToEachProcess(student);
 
-		await deployment.database.query('begin; lock table notifications; select pg_sleep(3); commit');
+		await deployment.database.query(
+			'begin; lock table notification_queue; select pg_sleep(3); commit',
+		);
 		await insertDueNotifications([student], 'report_kept');
 
 		await waitUntil('the notification arrives', () =>
