@@ -3,7 +3,7 @@
 use std::time::Duration;
 
 use anyhow::Context;
-use clap::Args;
+use clap::{Args, value_parser};
 use sqlx::{
     Connection, PgConnection, PgPool, PgTransaction,
     migrate::Migrator,
@@ -39,8 +39,8 @@ pub struct DatabaseConfig {
     #[arg(long, env, hide_env_values = true)]
     pub database_url: String,
 
-    /// Maximum number of PostgreSQL connections of this process
-    #[arg(long, env, default_value_t = 16)]
+    /// Maximum number of PostgreSQL connections of this process, one of which listens for events
+    #[arg(long, env, default_value_t = 16, value_parser = value_parser!(u32).range(2..))]
     pub database_pool_size: u32,
 }
 

@@ -203,17 +203,24 @@ impl From<ErrorCode> for ApiError {
     }
 }
 
+/// A connection failure, a standby after a failover, a deadlock, exhausted resources, and a start-up
+/// or shutdown.
+const TRANSIENT_SQLSTATE_PREFIXES: [&str; 5] = ["0800", "25006", "40P01", "53", "57"];
+
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
         // `Display` omits PostgreSQL's DETAIL line, which can hold the values of a row.
         tracing::error!(%error, "database query failed");
-        let is_unreachable = match &error {
+        let is_transient = match &error {
             sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
-            // SQLSTATE class 57: PostgreSQL is starting up or shutting down.
-            sqlx::Error::Database(error) => error.code().is_some_and(|code| code.starts_with("57")),
+            sqlx::Error::Database(error) => error.code().is_some_and(|code| {
+                TRANSIENT_SQLSTATE_PREFIXES
+                    .iter()
+                    .any(|prefix| code.starts_with(prefix))
+            }),
             _ => false,
         };
-        if is_unreachable {
+        if is_transient {
             ErrorCode::ServiceUnavailable.into()
         } else {
             ErrorCode::Internal.into()

@@ -112,6 +112,15 @@ async fn address_with_a_line_break_is_refused(pool: PgPool) {
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
+async fn address_with_a_quoted_local_part_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    let response = start_sign_in(&app, "\"a b\"@hallnote.test").await;
+
+    response.assert_error(422, "invalid_email");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
 async fn code_works_once(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let code = request_code(&app, EMAIL).await;

@@ -1,7 +1,8 @@
 //! Refusals that happen before a handler runs use the same body as all others.
 
+use hallnote_server::error::{ApiError, ErrorCode};
 use serde_json::json;
-use sqlx::PgPool;
+use sqlx::{Executor, PgPool};
 
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
@@ -42,4 +43,14 @@ async fn oversized_body_has_an_error_code(pool: PgPool) {
     let response = app.server.post("/auth/refresh").json(&body).await;
 
     response.assert_error(413, "body_too_large");
+}
+
+#[sqlx::test(migrations = false)]
+async fn write_to_a_read_only_database_can_be_retried(pool: PgPool) {
+    let mut transaction = pool.begin_with("begin read only").await.unwrap();
+
+    let result = transaction.execute("create table notes ()").await;
+
+    let error = ApiError::from(result.unwrap_err());
+    assert_eq!(error.code, ErrorCode::ServiceUnavailable);
 }

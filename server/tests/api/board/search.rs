@@ -98,5 +98,8 @@ async fn second_page_continues_with_the_older_matches(pool: PgPool) {
     let cursor = first_page["nextCursor"].as_str().unwrap();
     let path = format!("/posts/search?q=quiz&cursor={cursor}");
 
-    assert_eq!(list_field(&reader, &path, "title").await, json!(["Oldest quiz"]));
+    assert_eq!(
+        list_field(&reader, &path, "title").await,
+        json!(["Oldest quiz"])
+    );
 }

@@ -10,7 +10,10 @@ use sqlx::PgPool;
 use super::helpers::{
     assert_notified, build_event, collect_published_events, insert_notifications,
 };
-use crate::{inbox::helpers::DeliveredVote, support::{MIGRATOR, TestApp, TestUser, list_field}};
+use crate::{
+    inbox::helpers::DeliveredVote,
+    support::{MIGRATOR, TestApp, TestUser, list_field},
+};
 
 async fn start_with_due_rows(pool: PgPool, row_count: i64) -> (TestApp, TestUser) {
     let app = TestApp::new(pool).await;
@@ -91,5 +94,8 @@ async fn vote_outlasts_its_notification(pool: PgPool) {
     delete_expired_notifications(&app.state).await.unwrap();
 
     assert_notified(&app, &vote.target, None).await;
-    assert_eq!(list_field(&vote.target, "/inbox", "id").await, json!([vote.id]));
+    assert_eq!(
+        list_field(&vote.target, "/inbox", "id").await,
+        json!([vote.id])
+    );
 }

@@ -104,5 +104,8 @@ async fn marking_the_notification_of_a_vote_keeps_the_vote_unread(pool: PgPool) 
     submit_read_mark(&target, &get_newest_notification(&target).await).await;
 
     let expected_badges = json!({ "unreadVoteCount": 1, "unreadNotificationCount": 0 });
-    target.get("/badges").await.assert_json_contains(&expected_badges);
+    target
+        .get("/badges")
+        .await
+        .assert_json_contains(&expected_badges);
 }

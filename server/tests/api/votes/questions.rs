@@ -90,9 +90,15 @@ async fn voters_get_the_questions_in_different_orders(pool: PgPool) {
     create_friends(&app, &friends[0], 3).await;
     voter.get_json("/votes/next").await;
     friends[0].get_json("/votes/next").await;
-    app.pool.execute("update voters set question_id = 1").await.unwrap();
+    app.pool
+        .execute("update voters set question_id = 1")
+        .await
+        .unwrap();
 
-    assert_ne!(skip_questions(&voter, 6).await, skip_questions(&friends[0], 6).await);
+    assert_ne!(
+        skip_questions(&voter, 6).await,
+        skip_questions(&friends[0], 6).await
+    );
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -105,5 +111,8 @@ async fn question_that_a_newer_release_issued_is_shown(pool: PgPool) {
         update voters set question_id = 999";
     app.pool.execute(statements).await.unwrap();
 
-    assert_eq!(voter.get_json("/votes/next").await["question"]["textEn"], "New?");
+    assert_eq!(
+        voter.get_json("/votes/next").await["question"]["textEn"],
+        "New?"
+    );
 }
