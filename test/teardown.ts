@@ -1,10 +1,10 @@
-const callbacks: Array<() => void> = [];
+const callbacks: Array<() => unknown> = [];
 
 /** Runs `callback` after the current test, once its components are unmounted. */
-export function registerTeardown(callback: () => void) {
+export function registerTeardown(callback: () => unknown) {
 	callbacks.push(callback);
 }
 
-export function runTeardowns() {
-	callbacks.splice(0).forEach((callback) => callback());
+export async function runTeardowns() {
+	await Promise.all(callbacks.splice(0).map((callback) => callback()));
 }

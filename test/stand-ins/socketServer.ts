@@ -54,9 +54,10 @@ export class SocketServer {
 			socket.on('close', () => this.connections.delete(socket));
 			this.acceptConnection(socket, request.headers['sec-websocket-protocol'] ?? '');
 		});
-		registerTeardown(() => {
+		registerTeardown(async () => {
 			server.clients.forEach((socket) => socket.terminate());
 			server.close();
+			await once(server, 'close');
 		});
 		await once(server, 'listening');
 		return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
