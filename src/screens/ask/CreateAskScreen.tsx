@@ -13,8 +13,8 @@ import { FieldError } from '../../components/FieldError';
 import { FormScreen } from '../../components/FormScreen';
 import { useClientId } from '../../hooks/useClientId';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
-import type { ScreenProps } from '../../navigation/types';
 import type { CardColor } from '../../theme';
 import { createTextSchema } from '../../utils/graphemes';
 import { AudienceFields } from './AudienceFields';
@@ -45,9 +45,10 @@ function useAskSchema(): ObjectSchema<AskDraft> {
 	});
 }
 
-export function CreateAskScreen({ navigation }: ScreenProps<'CreateAsk'>): ReactElement {
+export function CreateAskScreen(): ReactElement {
 	const { t } = useTranslation('ask', { keyPrefix: 'create' });
 	const { suspension } = useCurrentUser();
+	const { replaceScreen } = useScreenExit();
 	const createAsk = useCreateAsk();
 	const { clientId } = useClientId();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -70,7 +71,7 @@ export function CreateAskScreen({ navigation }: ScreenProps<'CreateAsk'>): React
 		const audienceIds = fields.audience === 'selected' ? friends.map(({ id }) => id) : [];
 		const ask = await createAsk.mutateAsync({ ...fields, audienceIds, clientId });
 		allowLeaving();
-		navigation.replace('AskAnswers', { askId: ask.id });
+		replaceScreen('AskAnswers', { askId: ask.id });
 	});
 
 	function selectAudience(audience: AskAudience): void {

@@ -4,10 +4,12 @@ import { useDeleteAsk } from '../../api/asks';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useScreenExit } from '../../hooks/useScreenExit';
 
 export function OwnAskMenu({ askId }: { askId: string }): ReactElement {
 	const { t } = useTranslation(['ask', 'common']);
 	const navigation = useAppNavigation();
+	const { closeScreen } = useScreenExit();
 	const runConfirmedAction = useConfirmedAction();
 	const deletion = useDeleteAsk();
 
@@ -23,8 +25,8 @@ export function OwnAskMenu({ askId }: { askId: string }): ReactElement {
 			runAction: () => deletion.mutateAsync(askId),
 			successMessage: t('deletion.done'),
 		});
-		if (isDeleted && navigation.isFocused()) {
-			navigation.goBack();
+		if (isDeleted) {
+			closeScreen();
 		}
 	}
 

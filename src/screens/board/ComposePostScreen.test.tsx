@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
+import { createDeferred } from '../../../test/deferred';
 import { buildMe, buildSchool } from '../../../test/factories/account';
 import { buildPost, createBoardApi } from '../../../test/factories/board';
 import { buildPage } from '../../../test/factories/pagination';
@@ -184,6 +185,20 @@ test('closing a draft asks first', async () => {
 	await user.press(getButton('Close'));
 
 	expect(await screen.findByText('Discard your draft?')).toBeOnTheScreen();
+});
+
+test('a post that is stored after its form was closed leaves the feed on screen', async () => {
+	const { api, user } = await startDraft();
+	const response = createDeferred();
+	api.setReply('POST /posts', () => response.promise);
+	await user.press(getButton('Post anonymously'));
+	await user.press(getButton('Close'));
+	await user.press(await screen.findByRole('button', { name: 'Discard' }));
+
+	response.resolve(savedPost);
+
+	await screen.findByRole('alert');
+	expect(screen.getByRole('heading', { name: 'Board' })).toBeOnTheScreen();
 });
 
 test('an edit sends the remaining photos with the unchanged text', async () => {

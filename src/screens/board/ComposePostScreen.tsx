@@ -8,8 +8,8 @@ import {
 	usePost,
 	useUpdatePost,
 } from '../../api/posts';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClientId } from '../../hooks/useClientId';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { getPostDraft, hasSameContent } from './postDraft';
@@ -24,7 +24,7 @@ export function ComposePostScreen({ route }: ScreenProps<'ComposePost'>): ReactE
 
 function NewPostForm({ category }: { category: PostCategory }): ReactElement {
 	const { t } = useTranslation('board', { keyPrefix: 'compose' });
-	const navigation = useAppNavigation();
+	const { replaceScreen } = useScreenExit();
 	const { showToast } = useToast();
 	const { canBeAnonymous } = useBoardPermissions();
 	const { clientId } = useClientId();
@@ -41,7 +41,7 @@ function NewPostForm({ category }: { category: PostCategory }): ReactElement {
 
 	function openPost(post: Post): void {
 		showToast(t(post.author ? 'postedNamed' : 'postedAnonymous'));
-		navigation.replace('Post', { postId: post.id });
+		replaceScreen('Post', { postId: post.id });
 	}
 
 	return (
@@ -55,7 +55,7 @@ function NewPostForm({ category }: { category: PostCategory }): ReactElement {
 
 function EditPostForm({ postId }: { postId: string }): ReactElement {
 	const { t } = useTranslation('board', { keyPrefix: 'compose' });
-	const navigation = useAppNavigation();
+	const { closeScreen } = useScreenExit();
 	const { showToast } = useToast();
 	const updatePost = useUpdatePost();
 	const postQuery = usePost(postId);
@@ -67,7 +67,7 @@ function EditPostForm({ postId }: { postId: string }): ReactElement {
 
 	function closeForm(): void {
 		showToast(t('saved'));
-		navigation.goBack();
+		closeScreen();
 	}
 
 	if (!post) {

@@ -11,6 +11,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { CommentComposer } from './CommentComposer';
@@ -22,9 +23,10 @@ import { PostMenu } from './PostMenu';
 import { useBoardPermissions } from './useBoardPermissions';
 import { useCommentDraft } from './useCommentDraft';
 
-export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactElement {
+export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
 	const { postId } = route.params;
 	const { t } = useTranslation(['board', 'common']);
+	const { closeScreen } = useScreenExit();
 	const { showToast } = useToast();
 	const { canWrite } = useBoardPermissions();
 	const postQuery = usePost(postId);
@@ -56,7 +58,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
 	return (
 		<Screen
 			title={t('post.title')}
-			headerActions={<PostMenu post={post} onDeleted={navigation.goBack} />}
+			headerActions={<PostMenu post={post} onDeleted={closeScreen} />}
 			footer={
 				canComment && <CommentComposer postId={postId} draft={draft} onSent={revealComment} />
 			}

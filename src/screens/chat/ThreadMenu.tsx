@@ -4,6 +4,7 @@ import type { Thread } from '../../api/threads';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockStudent } from '../../hooks/useBlockStudent';
+import { useScreenExit } from '../../hooks/useScreenExit';
 
 interface ThreadMenuProps {
 	peer: Thread['peer'];
@@ -14,13 +15,14 @@ interface ThreadMenuProps {
 export function ThreadMenu({ peer, onBlocked }: ThreadMenuProps): ReactElement {
 	const { t } = useTranslation('chat');
 	const navigation = useAppNavigation();
+	const { closeScreen } = useScreenExit();
 	const blockStudent = useBlockStudent();
 	const { nickname } = peer;
 
 	async function blockPeer(): Promise<void> {
 		if (await blockStudent(peer)) {
 			onBlocked();
-			navigation.goBack();
+			closeScreen();
 		}
 	}
 

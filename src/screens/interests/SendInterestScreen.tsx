@@ -10,6 +10,7 @@ import { Row } from '../../components/Row';
 import { SheetFrame } from '../../components/SheetFrame';
 import { useClientId } from '../../hooks/useClientId';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { InterestCard } from './InterestCard';
@@ -21,6 +22,7 @@ export function SendInterestScreen({
 	const { targetId, nickname } = route.params;
 	const { t } = useTranslation('interests', { keyPrefix: 'send' });
 	const { grade, isPrime, primeCoins } = useCurrentUser();
+	const { closeScreen } = useScreenExit();
 	const { showToast } = useToast();
 	const getErrorMessage = useErrorMessage();
 	const { clientId } = useClientId();
@@ -36,7 +38,7 @@ export function SendInterestScreen({
 			{
 				onSuccess() {
 					showToast(t('sent'));
-					navigation.goBack();
+					closeScreen();
 				},
 			},
 		);

@@ -4,16 +4,17 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
-import type { ScreenProps } from '../../navigation/types';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useAddPasskey } from './useAddPasskey';
 
-export function PasskeyOfferScreen({ navigation }: ScreenProps<'PasskeyOffer'>): ReactElement {
+export function PasskeyOfferScreen(): ReactElement {
 	const { t } = useTranslation(['passkeys', 'common']);
+	const { closeScreen } = useScreenExit();
 	const addPasskey = useAddPasskey();
 
 	async function acceptOffer(): Promise<void> {
-		if ((await addPasskey()) && navigation.isFocused()) {
-			navigation.goBack();
+		if (await addPasskey()) {
+			closeScreen();
 		}
 	}
 
@@ -24,12 +25,7 @@ export function PasskeyOfferScreen({ navigation }: ScreenProps<'PasskeyOffer'>):
 			footer={
 				<>
 					<Button label={t('add')} icon="fingerprint" onPress={acceptOffer} />
-					<Button
-						label={t('common:notNow')}
-						variant="text"
-						size="medium"
-						onPress={navigation.goBack}
-					/>
+					<Button label={t('common:notNow')} variant="text" size="medium" onPress={closeScreen} />
 				</>
 			}
 		>

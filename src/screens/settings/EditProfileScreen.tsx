@@ -13,16 +13,17 @@ import { NicknameField, useNicknameSchema } from '../../components/NicknameField
 import { Notice } from '../../components/Notice';
 import { useAvatarDraft } from '../../hooks/useAvatarDraft';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/types';
 import { AvatarRemovalField } from './AvatarRemovalField';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
 	const { t } = useTranslation(['settings', 'common']);
 	const user = useCurrentUser();
 	const savedNickname = user.nickname ?? '';
 	const isSuspended = user.status === 'suspended';
+	const { closeScreen } = useScreenExit();
 	const { showToast } = useToast();
 	const updateProfile = useUpdateProfile();
 	const avatarDraft = useAvatarDraft(user.avatarUrl);
@@ -43,7 +44,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
 		});
 		allowLeaving();
 		showToast(t('editProfile.saved'));
-		navigation.goBack();
+		closeScreen();
 	});
 
 	return (
