@@ -44,9 +44,11 @@ export function useNotificationSync(): void {
 		queryKeys.forEach((queryKey) => pendingKeys.add(queryKey));
 	}
 
-	useRealtimeEvent('notification:new', ({ kind }) =>
-		scheduleRefresh([notificationKeys.list, accountKeys.badges, ...QUERY_KEYS_BY_KIND[kind]]),
-	);
+	useRealtimeEvent('notification:new', ({ kind }) => {
+		// A newer server can send a kind that this release does not know.
+		const subjectKeys = QUERY_KEYS_BY_KIND[kind] ?? [];
+		scheduleRefresh([notificationKeys.list, accountKeys.badges, ...subjectKeys]);
+	});
 	// A block or a cancelled friend request removes notifications.
 	useRealtimeEvent('account:changed', () => scheduleRefresh([notificationKeys.list]));
 	useEffect(() => () => clearTimeout(timerRef.current), []);

@@ -23,6 +23,8 @@ const APPEARANCES: Record<NotificationKind, { icon: IconName; color: GradientNam
 	report_kept: { icon: 'shield-search', color: 'blue' },
 };
 
+const UNKNOWN_KIND_APPEARANCE = { icon: 'bell', color: 'blue' } as const;
+
 /** The poll's tile, the named student's avatar with a mark of the kind, or a tile of the kind. */
 export function NotificationPicture({
 	notification,
@@ -31,7 +33,7 @@ export function NotificationPicture({
 }): ReactElement {
 	const { colors } = useAppTheme();
 	const { kind, question, actor } = notification;
-	const { icon, color } = APPEARANCES[kind];
+	const { icon, color } = APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE;
 
 	if (question) {
 		return <EmojiTile emoji={question.emoji} color={question.color} size={PICTURE_SIZE} />;

@@ -77,3 +77,12 @@ test('the notice disappears once the permission is granted', async () => {
 	await waitFor(() => expect(screen.queryByText('Don’t miss a kind word')).toBeNull());
 	expect(services.notifications.requestPermission).toHaveBeenCalledTimes(1);
 });
+
+test('a kind that only a newer server knows is listed with a generic title', async () => {
+	const backend = createNotificationBackend();
+	await backend.launchApp({ route });
+
+	backend.deliverNotification({ kind: 'unknown_kind' });
+
+	expect(await screen.findByText('You have a new notification')).toBeOnTheScreen();
+});

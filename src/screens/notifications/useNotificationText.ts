@@ -28,7 +28,11 @@ export function useNotificationText(): (notification: Notification) => Notificat
 		const { kind, actor } = notification;
 		const titleKey = kind === 'comment' && !actor ? 'anonymousComment' : kind;
 		return {
-			title: t(`titles.${titleKey}`, { nickname: actor?.nickname }),
+			title: t(`titles.${titleKey}`, {
+				nickname: actor?.nickname,
+				// A newer server can send a kind that this release has no translation for.
+				defaultValue: t('banners.summary', { count: 1 }),
+			}),
 			body: getBody(notification),
 		};
 	};
