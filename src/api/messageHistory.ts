@@ -12,6 +12,20 @@ export interface MessageHistory {
 
 export const EMPTY_HISTORY: MessageHistory = { messages: [], expiresAt: 0 };
 
+const MAX_STORED_MESSAGE_COUNT = 200;
+
+function truncateHistory(data: unknown): MessageHistory {
+	const history = data as MessageHistory;
+	return { ...history, messages: history.messages.slice(0, MAX_STORED_MESSAGE_COUNT) };
+}
+
+/** Defaults of the query client, because events also write histories that no screen observes. */
+export const HISTORY_QUERY_DEFAULTS = {
+	// It compares by index, so a prepended message would give every row a new object.
+	structuralSharing: false,
+	meta: { truncateData: truncateHistory },
+};
+
 /** Keeps the object of a known message, so that its row does not render again. */
 export function mergeMessages(knownMessages: Message[], incomingMessages: Message[]): Message[] {
 	const knownNumbers = new Set(knownMessages.map((message) => message.sequenceNumber));

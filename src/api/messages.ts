@@ -20,7 +20,6 @@ import type { Schemas } from './types';
 
 /** Well under the 7 days after which the signed photo URLs of a history stop working. */
 const HISTORY_LIFETIME_MS = 3 * 24 * 60 * 60_000;
-const MAX_STORED_MESSAGE_COUNT = 200;
 
 function fetchMessagePage(
 	api: ApiClient,
@@ -57,11 +56,6 @@ async function fetchHistory(
 	};
 }
 
-function truncateHistory(data: unknown): MessageHistory {
-	const history = data as MessageHistory;
-	return { ...history, messages: history.messages.slice(0, MAX_STORED_MESSAGE_COUNT) };
-}
-
 export function useMessageHistory(threadId: string): UseQueryResult<MessageHistory> {
 	const api = useApi();
 	return useQuery({
@@ -69,9 +63,6 @@ export function useMessageHistory(threadId: string): UseQueryResult<MessageHisto
 		queryFn: ({ client }) => fetchHistory(api, client, threadId),
 		// An event marks the query as fresh even if earlier messages are missing.
 		staleTime: 0,
-		// It compares by index, so a prepended message would give every row a new object.
-		structuralSharing: false,
-		meta: { truncateData: truncateHistory },
 	});
 }
 

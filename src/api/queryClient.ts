@@ -1,7 +1,9 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { MAX_CACHE_AGE_MS } from '../storage/queryCache';
 import { accountKeys } from './account';
+import { chatKeys } from './chatKeys';
 import { ConnectionError, type ErrorCode, hasErrorCode } from './errors';
+import { HISTORY_QUERY_DEFAULTS } from './messageHistory';
 
 const STALE_TIME_MS = 30_000;
 
@@ -54,5 +56,6 @@ export function createQueryClient(): QueryClient {
 			mutations: { networkMode: 'always' },
 		},
 	});
+	queryClient.setQueryDefaults(chatKeys.histories, HISTORY_QUERY_DEFAULTS);
 	return queryClient;
 }
