@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../api/account';
 import type { Schoolmate } from '../api/friends';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useFriendAction } from '../hooks/useFriendAction';
+import { useIsSuspended } from '../hooks/useIsSuspended';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 
@@ -12,7 +12,7 @@ export function RelationshipButton({ student }: { student: Schoolmate }): ReactE
 	const { t } = useTranslation('friends');
 	const navigation = useAppNavigation();
 	const runAction = useFriendAction(student);
-	const isSuspended = useCurrentUser().status === 'suspended';
+	const isSuspended = useIsSuspended();
 	const { id, nickname, relationship } = student;
 
 	switch (relationship) {

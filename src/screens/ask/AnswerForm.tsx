@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { useCurrentUser } from '../../api/account';
 import { useSendAnswer } from '../../api/answers';
 import type { AnonymityLevel, FriendAsk } from '../../api/asks';
 import { TEXT_LIMITS } from '../../api/textLimits';
@@ -14,6 +13,7 @@ import { TextField } from '../../components/TextField';
 import { useClientId } from '../../hooks/useClientId';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useServices } from '../../providers/ServicesProvider';
 import { createTextSchema } from '../../utils/graphemes';
@@ -32,7 +32,7 @@ interface AnswerFormProps {
 
 export function AnswerForm({ ask, anonymityLevel }: AnswerFormProps): ReactElement {
 	const { t } = useTranslation('ask', { keyPrefix: 'answer' });
-	const { suspension } = useCurrentUser();
+	const isSuspended = useIsSuspended();
 	const { haptics } = useServices();
 	const confirm = useConfirm();
 	const sendAnswer = useSendAnswer(ask.id);
@@ -70,7 +70,7 @@ export function AnswerForm({ ask, anonymityLevel }: AnswerFormProps): ReactEleme
 			footer={
 				<>
 					<FieldError message={form.formState.errors.root?.message} />
-					<Button label={t('submit')} disabled={!!suspension} onPress={submitForm} />
+					<Button label={t('submit')} disabled={isSuspended} onPress={submitForm} />
 				</>
 			}
 		>
@@ -82,7 +82,7 @@ export function AnswerForm({ ask, anonymityLevel }: AnswerFormProps): ReactEleme
 				placeholder={t('placeholder')}
 				multiline
 				maxGraphemes={TEXT_LIMITS.answer.max}
-				readOnly={!!suspension}
+				readOnly={isSuspended}
 				value={field.value}
 				onChangeText={field.onChange}
 				error={fieldState.error?.message}

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentUser } from '../../api/account';
 import { useFriendAsks, useOwnAsks } from '../../api/asks';
 import { getItems, type PagedQuery } from '../../api/pagination';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,6 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonCards } from '../../components/Skeleton';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -81,9 +81,9 @@ function AskList<Ask extends { id: string }>({
 }: AskListProps<Ask>): ReactElement {
 	const { t } = useTranslation('ask');
 	const navigation = useAppNavigation();
-	const { suspension } = useCurrentUser();
+	const isSuspended = useIsSuspended();
 	const hasAsks = getItems(query.data).length > 0;
-	const createAction = suspension
+	const createAction = isSuspended
 		? undefined
 		: ({
 				label: t('create.title'),

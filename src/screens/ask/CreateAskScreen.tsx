@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { array, mixed, object, type ObjectSchema } from 'yup';
-import { useCurrentUser } from '../../api/account';
 import { type AskAudience, useCreateAsk } from '../../api/asks';
 import type { Schoolmate } from '../../api/friends';
 import { TEXT_LIMITS } from '../../api/textLimits';
@@ -13,6 +12,7 @@ import { FieldError } from '../../components/FieldError';
 import { FormScreen } from '../../components/FormScreen';
 import { useClientId } from '../../hooks/useClientId';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useScreenExit } from '../../hooks/useScreenExit';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import type { CardColor } from '../../theme';
@@ -47,7 +47,7 @@ function useAskSchema(): ObjectSchema<AskDraft> {
 
 export function CreateAskScreen(): ReactElement {
 	const { t } = useTranslation('ask', { keyPrefix: 'create' });
-	const { suspension } = useCurrentUser();
+	const isSuspended = useIsSuspended();
 	const { replaceScreen } = useScreenExit();
 	const createAsk = useCreateAsk();
 	const { clientId } = useClientId();
@@ -103,7 +103,7 @@ export function CreateAskScreen(): ReactElement {
 			footer={
 				<>
 					<FieldError message={errors.root?.message ?? errors.friends?.message} />
-					<Button label={t('submit')} disabled={!!suspension} onPress={submitForm} />
+					<Button label={t('submit')} disabled={isSuspended} onPress={submitForm} />
 				</>
 			}
 		>

@@ -1,4 +1,5 @@
 import { useCurrentUser } from '../../api/account';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 
 interface BoardPermissions {
 	/** Students can report, and delete their own items, even while suspended. */
@@ -9,11 +10,12 @@ interface BoardPermissions {
 }
 
 export function useBoardPermissions(): BoardPermissions {
-	const { role, suspension, school } = useCurrentUser();
+	const { role, school } = useCurrentUser();
+	const isSuspended = useIsSuspended();
 	const isStudent = role === 'student';
 	return {
 		isStudent,
-		canWrite: isStudent && suspension === null,
+		canWrite: isStudent && !isSuspended,
 		canBeAnonymous: !!school?.allowsAnonymousPosts,
 	};
 }

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../api/account';
 import { getItems } from '../../api/pagination';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TabScreen } from '../../components/TabScreen';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import type { ScreenProps } from '../../navigation/types';
 import { ThreadRow } from './ThreadRow';
 import { useThreadList } from './useThreadList';
 
 export function ChatScreen({ navigation }: ScreenProps<'Chat'>): ReactElement {
 	const { t } = useTranslation(['chat', 'common']);
-	const canSend = useCurrentUser().suspension === null;
+	const canSend = !useIsSuspended();
 	const threads = useThreadList();
 	const hasThreads = getItems(threads.data).length > 0;
 	const newChatAction = {

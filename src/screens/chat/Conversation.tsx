@@ -1,7 +1,6 @@
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList, TextInput } from 'react-native';
-import { useCurrentUser } from '../../api/account';
 import { EMPTY_HISTORY, getOlderPageBound } from '../../api/messageHistory';
 import { useMessageHistory } from '../../api/messages';
 import type { ThreadDetails } from '../../api/threads';
@@ -12,6 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useToast } from '../../hooks/useToast';
 import { useConnectionStatus } from '../../realtime/hooks';
 import type { OutboxEntry } from '../../storage/outbox';
@@ -30,7 +30,7 @@ export function Conversation({ thread }: { thread: ThreadDetails }): ReactElemen
 	const { t } = useTranslation('chat');
 	const { showErrorToast } = useToast();
 	const dispatch = useAppDispatch();
-	const isSuspended = useCurrentUser().suspension !== null;
+	const isSuspended = useIsSuspended();
 	const connectionStatus = useConnectionStatus();
 	const listRef = useRef<FlatList<TimelineItem>>(null);
 	const inputRef = useRef<TextInput>(null);

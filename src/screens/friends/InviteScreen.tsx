@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../api/account';
 import { hasErrorCode } from '../../api/errors';
 import { type Relationship, type Schoolmate, useInviteOwner } from '../../api/friends';
 import { Button, type ButtonProps } from '../../components/Button';
@@ -12,6 +11,7 @@ import { Row } from '../../components/Row';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFriendAction } from '../../hooks/useFriendAction';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useShareInvite } from '../../hooks/useShareInvite';
 import type { ScreenProps } from '../../navigation/types';
 import { InviteOwnerCard } from './InviteOwnerCard';
@@ -61,7 +61,7 @@ function InviteAction({ owner }: { owner: Schoolmate }): ReactElement {
 	const navigation = useAppNavigation();
 	const runAction = useFriendAction(owner);
 	const shareInvite = useShareInvite();
-	const isSuspended = useCurrentUser().status === 'suspended';
+	const isSuspended = useIsSuspended();
 
 	const buttons: Record<Relationship, ButtonProps> = {
 		none: { label: t('actions.send'), disabled: isSuspended, onPress: () => runAction('send') },

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentUser } from '../../api/account';
 import type { Schoolmate } from '../../api/friends';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SchoolmateRow } from '../../components/SchoolmateRow';
 import { useFriendAction } from '../../hooks/useFriendAction';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { spacing } from '../../theme';
 import { StudentMenuButton } from './StudentMenuButton';
 
@@ -18,7 +18,7 @@ interface ReceivedRequestCardProps {
 export function ReceivedRequestCard({ student, onSelect }: ReceivedRequestCardProps): ReactElement {
 	const { t } = useTranslation('friends');
 	const runAction = useFriendAction(student);
-	const isSuspended = useCurrentUser().status === 'suspended';
+	const isSuspended = useIsSuspended();
 	const { nickname, relationship } = student;
 	// An answered request stays in the list until the list has been refetched.
 	const isAnswered = relationship !== 'request_received';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../api/account';
 import type { FriendAction, Relationship, Schoolmate } from '../../api/friends';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockStudent } from '../../hooks/useBlockStudent';
 import { useFriendAction } from '../../hooks/useFriendAction';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 
 interface StudentActionSheetProps {
 	student: Schoolmate;
@@ -21,7 +21,7 @@ export function StudentActionSheet({
 	const navigation = useAppNavigation();
 	const runAction = useFriendAction(student);
 	const blockStudent = useBlockStudent();
-	const isSuspended = useCurrentUser().status === 'suspended';
+	const isSuspended = useIsSuspended();
 	const { id, nickname } = student;
 
 	function buildFriendAction(action: FriendAction): SheetAction {

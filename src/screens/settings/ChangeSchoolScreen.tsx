@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../api/account';
 import { hasErrorCode } from '../../api/errors';
 import { useStartSchoolChange } from '../../api/schoolChange';
 import { Button } from '../../components/Button';
@@ -11,6 +10,7 @@ import { NoteIllustration } from '../../components/NoteIllustration';
 import { Row } from '../../components/Row';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 
 const CONSEQUENCES = [
 	{ key: 'verification', icon: 'map-marker-check-outline', tone: 'warning' },
@@ -20,7 +20,7 @@ const CONSEQUENCES = [
 
 export function ChangeSchoolScreen(): ReactElement {
 	const { t } = useTranslation(['settings', 'common']);
-	const isSuspended = useCurrentUser().status === 'suspended';
+	const isSuspended = useIsSuspended();
 	const confirm = useConfirm();
 	const getErrorMessage = useErrorMessage();
 	const { mutate: startSchoolChange, isPending, error } = useStartSchoolChange();

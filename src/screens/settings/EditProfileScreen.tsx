@@ -13,6 +13,7 @@ import { NicknameField, useNicknameSchema } from '../../components/NicknameField
 import { Notice } from '../../components/Notice';
 import { useAvatarDraft } from '../../hooks/useAvatarDraft';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useScreenExit } from '../../hooks/useScreenExit';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useToast } from '../../hooks/useToast';
@@ -22,7 +23,7 @@ export function EditProfileScreen(): ReactElement {
 	const { t } = useTranslation(['settings', 'common']);
 	const user = useCurrentUser();
 	const savedNickname = user.nickname ?? '';
-	const isSuspended = user.status === 'suspended';
+	const isSuspended = useIsSuspended();
 	const { closeScreen } = useScreenExit();
 	const { showToast } = useToast();
 	const updateProfile = useUpdateProfile();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../api/account';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import type { PrimeState } from './primeState';
 import type { PrimeSubscription } from './usePrimeSubscription';
 
@@ -16,7 +16,7 @@ export function BuyPrimeButton({
 }): ReactElement | null {
 	const { t } = useTranslation(['store', 'common']);
 	const isOnline = useIsOnline();
-	const isSuspended = useCurrentUser().status === 'suspended';
+	const isSuspended = useIsSuspended();
 	const { state, price, buyPrime } = subscription;
 	const isLoading = state === 'loading';
 

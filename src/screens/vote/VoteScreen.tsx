@@ -1,17 +1,17 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentUser } from '../../api/account';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TabScreen } from '../../components/TabScreen';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { CoinRewardAnimation, type CoinReward } from './CoinRewardAnimation';
 import { VotingView } from './VotingView';
 
 export function VoteScreen(): ReactElement {
 	const { t } = useTranslation(['vote', 'common']);
-	const { suspension } = useCurrentUser();
+	const isSuspended = useIsSuspended();
 	const openTab = useOpenTab();
 	const coinChipRef = useRef<View>(null);
 	const [reward, setReward] = useState<CoinReward>();
@@ -23,7 +23,7 @@ export function VoteScreen(): ReactElement {
 				offlineMessage={t('offline')}
 				coinChipRef={coinChipRef}
 			>
-				{suspension ? (
+				{isSuspended ? (
 					<ScrollContent>
 						<EmptyState
 							emoji="⏳"

@@ -1,0 +1,5 @@
+import { useCurrentUser } from '../api/account';
+
+export function useIsSuspended(): boolean {
+	return useCurrentUser().suspension !== null;
+}
