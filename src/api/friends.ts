@@ -10,11 +10,15 @@ import {
 } from '@tanstack/react-query';
 import { accountKeys } from './account';
 import { useApi } from './ApiContext';
+import { askKeys } from './asks';
+import { chatKeys } from './chatKeys';
 import { readData } from './client';
 import { hasErrorCode } from './errors';
+import { notificationKeys } from './notifications';
 import { KEYSET_PAGINATION, type PagedQuery, updateCachedItems } from './pagination';
 import { MEMORY_ONLY } from './queryClient';
 import type { Schemas } from './types';
+import { voteKeys } from './votes';
 
 export type Schoolmate = Schemas['Schoolmate'];
 export type Relationship = Schemas['Relationship'];
@@ -32,7 +36,13 @@ export const friendKeys = {
 } as const;
 
 /** The resources whose responses depend on who is a friend. */
-const DEPENDENT_KEYS = [accountKeys.badges, ['votes'], ['asks'], ['chat'], ['notifications']];
+const DEPENDENT_KEYS = [
+	accountKeys.badges,
+	voteKeys.votingState,
+	askKeys.all,
+	chatKeys.all,
+	notificationKeys.list,
+];
 
 const SEARCH_OPTIONS = { ...MEMORY_ONLY, placeholderData: keepPreviousData };
 

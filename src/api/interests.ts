@@ -15,11 +15,13 @@ export type ReceivedInterest = Schemas['ReceivedInterest'];
 /** In Prime Coins. */
 export const INTEREST_PRICE = 10;
 
+export const interestKeys = { received: ['interests'] } as const;
+
 export function useReceivedInterests(): PagedQuery<ReceivedInterest> {
 	const api = useApi();
 	return useInfiniteQuery({
 		...KEYSET_PAGINATION,
-		queryKey: ['interests'],
+		queryKey: interestKeys.received,
 		queryFn: ({ pageParam: cursor }) =>
 			readData(api.GET('/interests', { params: { query: { cursor } } })),
 		// The list is usually opened from the notification of a new interest.

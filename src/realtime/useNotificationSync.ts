@@ -4,6 +4,7 @@ import { accountKeys } from '../api/account';
 import { askKeys } from '../api/asks';
 import { boardKeys } from '../api/boardCache';
 import { inboxKeys } from '../api/inbox';
+import { interestKeys } from '../api/interests';
 import { notificationKeys, type NotificationKind } from '../api/notifications';
 import { refreshQueries } from './catchUp';
 import { useRealtimeEvent } from './hooks';
@@ -16,7 +17,7 @@ const QUERY_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
 	ask: [askKeys.all],
 	answer: [askKeys.all],
 	comment: [boardKeys.all],
-	interest: [['interests']],
+	interest: [interestKeys.received],
 	report_kept: [askKeys.all, boardKeys.all],
 	report_removed: [],
 	// `account:changed` precedes these four and refreshes their screens.
