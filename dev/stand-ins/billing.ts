@@ -1,7 +1,7 @@
 import type { BillingService, BillingStatus } from '../../src/services/billing';
 import type { ToolsClient } from '../toolsClient';
 
-export const purchaseResults = [
+const purchaseResults = [
 	'active',
 	'pending',
 	'failed',

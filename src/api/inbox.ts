@@ -79,7 +79,7 @@ async function updateCachedVote(
 	);
 }
 
-export function refreshInbox(queryClient: QueryClient): Promise<void> {
+function refreshInbox(queryClient: QueryClient): Promise<void> {
 	return queryClient.invalidateQueries({ queryKey: inboxKeys.all });
 }
 

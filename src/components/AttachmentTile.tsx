@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../api/errors';
 import type { PhotoAttachment } from '../hooks/usePhotoAttachments';
 import { MIN_TOUCH_TARGET, radii, spacing, useAppTheme } from '../theme';
@@ -9,17 +9,12 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { ProgressBar } from './ProgressBar';
 
-const DEFAULT_SIZE = 112;
-
 interface AttachmentTileProps {
 	attachment: PhotoAttachment;
 	/** The accessible name of the photo, such as "Photo 2". */
 	label: string;
 	onRetry: (id: string) => void;
 	onRemove: (id: string) => void;
-	width?: DimensionValue;
-	height?: number;
-	borderRadius?: number;
 }
 
 export function AttachmentTile({
@@ -27,9 +22,6 @@ export function AttachmentTile({
 	label,
 	onRetry,
 	onRemove,
-	width = DEFAULT_SIZE,
-	height = DEFAULT_SIZE,
-	borderRadius = radii.md,
 }: AttachmentTileProps): ReactElement {
 	const { t } = useTranslation('photos');
 	const { colors } = useAppTheme();
@@ -39,8 +31,8 @@ export function AttachmentTile({
 		hasErrorCode(attachment.error, 'photo_too_large', 'body_too_large', 'unsupported_photo');
 
 	return (
-		<View style={{ width, height }}>
-			<View style={[styles.frame, { borderRadius, backgroundColor: colors.inputSurface }]}>
+		<View style={styles.tile}>
+			<View style={[styles.frame, { backgroundColor: colors.inputSurface }]}>
 				<Image role="img" alt={label} source={{ uri: attachment.uri }} style={styles.photo} />
 				{attachment.status === 'uploading' && (
 					<View style={overlayStyle}>
@@ -88,7 +80,9 @@ export function AttachmentTile({
 }
 
 const styles = StyleSheet.create({
-	frame: { flex: 1, overflow: 'hidden' },
+	// Two tiles and a gap fill a row.
+	tile: { width: '48.5%', height: 112 },
+	frame: { flex: 1, borderRadius: radii.md, overflow: 'hidden' },
 	photo: { flex: 1 },
 	overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.md },
 	// Full size instead of `hitSlop`, which does not extend past the parent's bounds.

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type CardColor, spacing } from '../theme';
 import { Button, type ButtonProps } from './Button';
@@ -11,7 +11,6 @@ interface EmptyStateProps {
 	title: string;
 	message?: string;
 	action?: ButtonProps;
-	children?: ReactNode;
 }
 
 export function EmptyState({
@@ -20,14 +19,12 @@ export function EmptyState({
 	title,
 	message,
 	action,
-	children,
 }: EmptyStateProps): ReactElement {
 	return (
 		<View style={styles.container}>
 			<NoteIllustration emoji={emoji} color={color} />
 			<Headline title={title} message={message} />
 			{action && <Button style={styles.action} {...action} />}
-			{children}
 		</View>
 	);
 }

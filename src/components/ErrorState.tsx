@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { EmptyState } from './EmptyState';
@@ -6,10 +6,9 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
 	error: unknown;
 	onRetry(): unknown;
-	children?: ReactNode;
 }
 
-export function ErrorState({ error, onRetry, children }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
 	const { t } = useTranslation();
 	const getErrorMessage = useErrorMessage();
 
@@ -20,8 +19,6 @@ export function ErrorState({ error, onRetry, children }: ErrorStateProps): React
 			title={t('loadError.title')}
 			message={getErrorMessage(error)}
 			action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
-		>
-			{children}
-		</EmptyState>
+		/>
 	);
 }

@@ -10,7 +10,6 @@ import { ValueRow } from './ValueRow';
 
 interface PickerRowProps<Value>
 	extends OptionProps<Value>, Pick<RowProps, 'title' | 'icon' | 'tone' | 'disabled'> {
-	placeholder?: string;
 	/** Lays the options out as a grid of tiles in place of a list. */
 	columnCount?: number;
 }
@@ -20,14 +19,13 @@ export function PickerRow<Value extends string | number>({
 	options,
 	value,
 	onChange,
-	placeholder,
 	columnCount,
 	...rowProps
 }: PickerRowProps<Value>): ReactElement {
 	const { t } = useTranslation();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const selectedOption = options.find((option) => option.value === value);
-	const valueLabel = selectedOption?.label ?? placeholder ?? t('select');
+	const valueLabel = selectedOption?.label ?? t('select');
 
 	function selectValue(selectedValue: Value): void {
 		setIsSheetOpen(false);

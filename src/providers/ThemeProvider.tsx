@@ -1,12 +1,11 @@
 import { ThemeProvider as NavigationThemeProvider } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
+import type { Preferences } from '../storage/preferences';
 import { createTheme } from '../theme';
 
-export type Appearance = 'system' | 'light' | 'dark';
-
 interface ThemeProviderProps {
-	appearance: Appearance;
+	appearance: Preferences['appearance'];
 	children: ReactNode;
 }
 

@@ -1,4 +1,4 @@
-export type HapticKind = 'light' | 'selection' | 'success' | 'error';
+export type HapticKind = 'light' | 'selection' | 'success';
 
 export interface HapticsService {
 	playHaptic(kind: HapticKind): void;

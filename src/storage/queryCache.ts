@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../services/subscription';
 /** Signed photo URLs in a cached response expire after the same 7 days. */
 export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60_000;
 export const MAX_CACHED_QUERY_COUNT = 150;
-export const MAX_CACHED_PAGE_COUNT = 3;
+const MAX_CACHED_PAGE_COUNT = 3;
 
 declare module '@tanstack/react-query' {
 	interface Register {

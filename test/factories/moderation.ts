@@ -35,7 +35,7 @@ export function buildReportCase(overrides: Partial<ReportCase> = {}): ReportCase
 	};
 }
 
-export function buildPendingVerification(): PendingVerification {
+function buildPendingVerification(): PendingVerification {
 	return {
 		id: 'verification-1',
 		photoUrl: 'https://hallnote.invalid/uploads/id/full',

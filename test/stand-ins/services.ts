@@ -12,7 +12,7 @@ export const TEST_CONFIG = createAppConfig('https://hallnote.invalid');
 
 export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
 
-export function createTokenStorageStandIn(): jest.Mocked<TokenStorage> {
+function createTokenStorageStandIn(): jest.Mocked<TokenStorage> {
 	let storedTokens: Tokens | null = null;
 	return {
 		loadTokens: jest.fn(async () => storedTokens),

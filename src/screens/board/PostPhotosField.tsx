@@ -32,7 +32,6 @@ export function PostPhotosField({ photos }: { photos: PhotoAttachments }): React
 								key={attachment.id}
 								attachment={attachment}
 								label={t('photo', { position: index + 1 })}
-								width="48.5%"
 								onRetry={photos.retryUpload}
 								onRemove={photos.removeAttachment}
 							/>

@@ -6,7 +6,6 @@ const FEEDBACK_TYPES: Record<HapticKind, HapticFeedbackTypes> = {
 	light: HapticFeedbackTypes.impactLight,
 	selection: HapticFeedbackTypes.selection,
 	success: HapticFeedbackTypes.notificationSuccess,
-	error: HapticFeedbackTypes.notificationError,
 };
 
 export const haptics: HapticsService = {
