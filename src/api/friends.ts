@@ -126,7 +126,7 @@ export function useChangeRelationship(): UseMutationResult<
 			for (const queryKey of [friendKeys.lists, ...DEPENDENT_KEYS]) {
 				void queryClient.invalidateQueries({ queryKey });
 			}
-			// A refetch would drop the student who was just added, and move the rows under the thumb.
+			// A refetch would drop the student who was just added, and shift the remaining rows.
 			void queryClient.invalidateQueries({ queryKey: friendKeys.suggestions, refetchType: 'none' });
 		},
 		onError: (error) => {

@@ -7,10 +7,10 @@ import { StackNavigator } from '../navigation/StackNavigator';
 import { useDiscardGuard } from './useDiscardGuard';
 
 function DraftScreen({ navigation, route }) {
-	const allowLeaving = useDiscardGuard(route.params.hasDraft);
+	const disableDiscardGuard = useDiscardGuard(route.params.hasDraft);
 
 	function saveDraft() {
-		allowLeaving();
+		disableDiscardGuard();
 		navigation.goBack();
 	}
 

@@ -36,7 +36,7 @@ export function startOutboxSender(runtime: AppRuntime): Unsubscribe {
 				failureCount = 0;
 			}
 		} catch {
-			// The entry stays first in line. Without a connection, `connection:ready` retries it.
+			// The entry stays at the head of the queue. If offline, `connection:ready` retries it.
 			if (findSendableEntry()) {
 				retryTimer = setTimeout(flushOutbox, getRetryDelayMs(failureCount++));
 			}

@@ -34,7 +34,7 @@ export const vote = {
 		caption: 'until your next round',
 		earnedCoins: '{{count}} coins earned',
 		startRound: 'Start the next round',
-		whileYouWait: 'While you wait',
+		suggestionsTitle: 'While you wait',
 		newVotes_one: '{{count}} new vote for you',
 		newVotes_other: '{{count}} new votes for you',
 		newVotesMessage: 'See what your friends picked',

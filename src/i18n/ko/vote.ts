@@ -33,7 +33,7 @@ export const vote = {
 		caption: '다음 라운드까지',
 		earnedCoins: '{{count}}코인 획득',
 		startRound: '다음 라운드 시작하기',
-		whileYouWait: '기다리는 동안',
+		suggestionsTitle: '기다리는 동안',
 		newVotes_other: '새로 받은 표 {{count}}개',
 		newVotesMessage: '어떤 질문에 뽑혔는지 확인해요',
 		askTitle: '친구들에게 물어보기',

@@ -9,9 +9,9 @@ import { FlipOnChange } from '../../components/FlipOnChange';
 import { IconLabel } from '../../components/IconLabel';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Tag } from '../../components/Tag';
+import { ANSWER_REMOVAL_ICONS, useAnswerRemoval } from '../../hooks/useAnswerRemoval';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
-import { ANSWER_REMOVAL_ICONS, useAnswerRemoval } from '../../hooks/useMuteSender';
 import { spacing } from '../../theme';
 import { type AnswerHintProps, AnswerHintRow } from './AnswerHintRow';
 

@@ -65,12 +65,14 @@ export function CreateAskScreen(): ReactElement {
 	});
 	const { field: friendsField } = useController({ control, name: 'friends' });
 	const selectedFriends = friendsField.value;
-	const allowLeaving = useDiscardGuard(textField.value.trim() !== '' || selectedFriends.length > 0);
+	const disableDiscardGuard = useDiscardGuard(
+		textField.value.trim() !== '' || selectedFriends.length > 0,
+	);
 
 	const submitForm = useSubmitForm(form, async ({ friends, ...fields }) => {
 		const audienceIds = fields.audience === 'selected' ? friends.map(({ id }) => id) : [];
 		const ask = await createAsk.mutateAsync({ ...fields, audienceIds, clientId });
-		allowLeaving();
+		disableDiscardGuard();
 		replaceScreen('AskAnswers', { askId: ask.id });
 	});
 

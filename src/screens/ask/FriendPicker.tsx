@@ -22,7 +22,7 @@ interface FriendPickerProps {
 	onClose(): void;
 }
 
-/** Takes the place of the form within its route, so that the draft stays in one component. */
+/** Replaces the form within its route, so that the draft stays in one component. */
 export function FriendPicker({
 	selectedFriends,
 	onToggleFriend,

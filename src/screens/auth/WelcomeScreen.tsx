@@ -42,7 +42,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 					</AppText>
 				</View>
 				<WelcomeNotes noteCount={isLargeText ? 0 : noteCount} />
-				<View style={styles.pitch}>
+				<View style={styles.introduction}>
 					<AppText role="heading" variant={isCompact ? 'headline' : 'display'} color="onPrimary">
 						{t('welcome.title')}
 					</AppText>
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
 	screen: { flex: 1 },
 	content: { flexGrow: 1, paddingVertical: spacing.lg, paddingHorizontal: spacing.xl },
 	brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-	pitch: { gap: spacing.md },
+	introduction: { gap: spacing.md },
 	actions: { gap: spacing.md, marginTop: spacing.xl },
 });

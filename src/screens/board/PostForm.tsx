@@ -56,10 +56,10 @@ export function PostForm({
 	const { field: anonymous } = useController({ control, name: 'anonymous' });
 
 	const hasPhotoChanges = !photos.isReady || !hasSamePhotos(initialPhotos, photos.paths);
-	const allowLeaving = useDiscardGuard(formState.isDirty || hasPhotoChanges);
+	const disableDiscardGuard = useDiscardGuard(formState.isDirty || hasPhotoChanges);
 	const submitForm = useSubmitForm(form, async (draft) => {
 		const post = await onSubmit(getPostContent(draft, photos.paths), draft.anonymous);
-		allowLeaving();
+		disableDiscardGuard();
 		onSaved(post);
 	});
 

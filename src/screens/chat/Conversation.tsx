@@ -44,7 +44,7 @@ export function Conversation({ thread }: { thread: ThreadDetails }): ReactElemen
 
 	const [draft, setDraft] = useState('');
 	const hasComposer = !isSuspended && !thread.isReadOnly;
-	const allowLeaving = useDiscardGuard(hasComposer && draft.trim() !== '');
+	const disableDiscardGuard = useDiscardGuard(hasComposer && draft.trim() !== '');
 
 	const restoreText = useCallback((text = '') => {
 		setDraft((currentDraft) => `${text}\n${currentDraft}`.trim());
@@ -85,7 +85,7 @@ export function Conversation({ thread }: { thread: ThreadDetails }): ReactElemen
 		<Screen
 			title={nickname}
 			titleLeading={<Avatar nickname={nickname} avatarUrl={avatarUrl} size={36} />}
-			headerActions={<ThreadMenu peer={thread.peer} onBlocked={allowLeaving} />}
+			headerActions={<ThreadMenu peer={thread.peer} onBlocked={disableDiscardGuard} />}
 			hasHeaderBorder
 			isDisconnected={connectionStatus === 'disconnected'}
 			offlineMessage={hasComposer ? t('thread.offline') : undefined}

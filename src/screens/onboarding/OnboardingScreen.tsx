@@ -18,7 +18,7 @@ interface OnboardingScreenProps {
 	children: ReactNode;
 }
 
-/** The frame of every onboarding screen: step dots, and a menu with the ways out. */
+/** The frame of every onboarding screen: step dots, and the account menu. */
 export function OnboardingScreen({ step, ...screenProps }: OnboardingScreenProps): ReactElement {
 	const { t } = useTranslation(['onboarding', 'common']);
 	const { email } = useCurrentUser();

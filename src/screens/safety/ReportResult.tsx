@@ -5,9 +5,9 @@ import type { ReportOutcome } from '../../api/reports';
 import { FieldGroup } from '../../components/FieldGroup';
 import { NavigationRow } from '../../components/NavigationRow';
 import { Notice } from '../../components/Notice';
+import { useAnswerRemoval } from '../../hooks/useAnswerRemoval';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockStudent } from '../../hooks/useBlockStudent';
-import { useMuteSender } from '../../hooks/useMuteSender';
 import type { AppParamList } from '../../navigation/types';
 import { EmergencyNotice } from './EmergencyNotice';
 
@@ -30,7 +30,7 @@ export function ReportResult({
 	const navigation = useAppNavigation();
 	const { school, supportEmail } = useCurrentUser();
 	const blockStudent = useBlockStudent();
-	const muteSender = useMuteSender();
+	const muteSender = useAnswerRemoval('mute');
 	const isReceived = outcome === 'received' || outcome === 'takedown';
 	const resultKey = outcome === 'received' && targetType === 'user' ? 'userReceived' : outcome;
 

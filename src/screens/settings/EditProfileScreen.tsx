@@ -36,14 +36,14 @@ export function EditProfileScreen(): ReactElement {
 
 	const isRenamed = field.value.trim() !== savedNickname;
 	const hasChanges = isRenamed || avatarDraft.previewUri !== user.avatarUrl;
-	const allowLeaving = useDiscardGuard(hasChanges);
+	const disableDiscardGuard = useDiscardGuard(hasChanges);
 
 	const submitForm = useSubmitForm(form, async ({ nickname }) => {
 		await updateProfile.mutateAsync({
 			nickname: isRenamed ? nickname : undefined,
 			avatar: avatarDraft.requestValue,
 		});
-		allowLeaving();
+		disableDiscardGuard();
 		showToast(t('editProfile.saved'));
 		closeScreen();
 	});

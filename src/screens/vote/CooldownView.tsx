@@ -59,18 +59,18 @@ export function CooldownView({ cooldown, receivedAt, onRefresh }: CooldownViewPr
 					<ReminderButton deliverAt={endsAt} />
 				)}
 			</Card>
-			<WhileYouWait />
+			<SuggestedActions />
 		</ScrollContent>
 	);
 }
 
-function WhileYouWait(): ReactElement {
+function SuggestedActions(): ReactElement {
 	const { t } = useTranslation('vote', { keyPrefix: 'cooldown' });
 	const openTab = useOpenTab();
 	const unreadVoteCount = useBadges().data?.unreadVoteCount ?? 0;
 
 	return (
-		<FieldGroup title={t('whileYouWait')}>
+		<FieldGroup title={t('suggestionsTitle')}>
 			{unreadVoteCount > 0 && (
 				<NavigationRow
 					leading={<EmojiTile emoji="💌" color="rose" />}

@@ -12,7 +12,7 @@ interface PendingVote {
 	sendVote(): void;
 }
 
-/** Holds an account's first vote back until the student has seen the disclosure and confirmed. */
+/** Defers an account's first vote until the student has seen the disclosure and confirmed. */
 export function useFirstVoteDisclosure(hasVotedBefore: boolean): FirstVoteDisclosure {
 	const { t } = useTranslation('vote');
 	const [pendingVote, setPendingVote] = useState<PendingVote>();

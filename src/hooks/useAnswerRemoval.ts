@@ -7,6 +7,7 @@ type RemoveAnswer = (answerId: string) => Promise<boolean>;
 
 export const ANSWER_REMOVAL_ICONS = { mute: 'volume-off', remove: 'trash-can-outline' } as const;
 
+/** The server accepts `mute` only for an answer to an Ask for all friends. */
 export function useAnswerRemoval(action: keyof typeof ANSWER_REMOVAL_ICONS): RemoveAnswer {
 	const { t } = useTranslation('ask', { keyPrefix: 'removal' });
 	const runConfirmedAction = useConfirmedAction();
@@ -24,9 +25,4 @@ export function useAnswerRemoval(action: keyof typeof ANSWER_REMOVAL_ICONS): Rem
 			runAction: () => removeAnswer.mutateAsync(answerId),
 			successMessage: t(`${action}.done`),
 		});
-}
-
-/** For answers to Asks for all friends only; the server refuses any other. */
-export function useMuteSender(): RemoveAnswer {
-	return useAnswerRemoval('mute');
 }
