@@ -2,6 +2,7 @@ import { startRealtime } from '../src/realtime/lifecycle';
 import { buildMe } from './factories/account';
 import { buildUploadedPhoto } from './factories/photos';
 import { FakeApi } from './fakeApi';
+import { installFakeTimers } from './fakeTimers';
 import { ChatStore } from './stand-ins/chatStore';
 import type { TestServices } from './stand-ins/services';
 import { SocketServer } from './stand-ins/socketServer';
@@ -38,8 +39,7 @@ export function createChatBackend(me = buildMe()) {
 export async function startRealtimeDevice() {
 	const backend = createChatBackend();
 	const { services, runtime, restartRuntime } = await createTestDevice(backend.deviceOptions);
-	// Reading a `Response` body depends on the real ones.
-	jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+	installFakeTimers();
 	let stopRealtime = startRealtime(runtime);
 
 	const device = {

@@ -5,6 +5,9 @@ export function registerTeardown(callback: () => unknown) {
 	callbacks.push(callback);
 }
 
+/** Runs the callbacks in reverse order of registration. */
 export async function runTeardowns() {
-	await Promise.all(callbacks.splice(0).map((callback) => callback()));
+	for (const callback of callbacks.splice(0).reverse()) {
+		await callback();
+	}
 }

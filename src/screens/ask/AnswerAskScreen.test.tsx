@@ -3,13 +3,12 @@ import { buildSuspendedMe } from '../../../test/factories/account';
 import { buildAnswer, buildFriendAsk, buildOwnAsk } from '../../../test/factories/asks';
 import { buildPage } from '../../../test/factories/pagination';
 import { createErrorResponse, FakeApi, neverRespond } from '../../../test/fakeApi';
+import { installFakeTimers } from '../../../test/fakeTimers';
 import { renderApp } from '../../../test/renderApp';
 import { REQUEST_TIMEOUT_MS } from '../../api/transport';
 
 const SEND_ROUTE = 'POST /asks/{id}/answers';
 const sendButton = { name: 'Send without my name' };
-
-afterEach(() => jest.useRealTimers());
 
 function buildDetail(anonymityLevel = 'blends_in') {
 	return { viewer: 'recipient', ask: buildFriendAsk({ id: 'ask-1' }), anonymityLevel };
@@ -84,7 +83,7 @@ test('a refusal keeps the draft', async () => {
 test('a retry after a timeout sends the same draft and clientId', async () => {
 	const { api, pressSend } = await renderDraft('Kind');
 	api.setReply(SEND_ROUTE, neverRespond);
-	jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+	installFakeTimers();
 	fireEvent.press(screen.getByRole('button', sendButton));
 	await waitFor(() => expect(api.getRequests(SEND_ROUTE)).toHaveLength(1));
 	await act(async () => jest.advanceTimersByTime(REQUEST_TIMEOUT_MS));

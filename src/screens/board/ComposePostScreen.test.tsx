@@ -7,6 +7,7 @@ import { buildPost, createBoardApi } from '../../../test/factories/board';
 import { buildPage } from '../../../test/factories/pagination';
 import { buildUploadedPhoto } from '../../../test/factories/photos';
 import { createErrorResponse, failConnection, neverRespond } from '../../../test/fakeApi';
+import { installFakeTimers } from '../../../test/fakeTimers';
 import { renderApp } from '../../../test/renderApp';
 import { REQUEST_TIMEOUT_MS } from '../../api/transport';
 
@@ -38,8 +39,6 @@ async function selectDateInNextMonth(user) {
 	await user.press(getButton('Next month'));
 	await user.press(screen.getByLabelText(/ 15$/));
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('a post is anonymous by default', async () => {
 	const app = await startDraft();
@@ -126,8 +125,7 @@ test('a refusal keeps the draft', async () => {
 test('a timeout keeps the draft and its clientId', async () => {
 	const app = await startDraft();
 	app.api.setReply('POST /posts', neverRespond);
-	// Reading a request body needs the real microtask queue.
-	jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+	installFakeTimers();
 	fireEvent.press(getButton('Post anonymously'));
 	await waitFor(() => expect(app.api.getRequests('POST /posts')).toHaveLength(1));
 

@@ -2,12 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildHints, buildReceivedVote } from '../../../test/factories/inbox';
 import { buildPoll } from '../../../test/factories/votes';
 import { createErrorResponse, failConnection, FakeApi } from '../../../test/fakeApi';
+import { installFakeTimers } from '../../../test/fakeTimers';
 import { renderApp } from '../../../test/renderApp';
 
 const classButton = { name: 'Reveal the class for 30 coins' };
 const letterButton = { name: 'Reveal one letter for 100 coins' };
-
-afterEach(() => jest.useRealTimers());
 
 function buildVote(hints = {}) {
 	return buildReceivedVote({ id: 'vote-1', hints: buildHints(hints) });
@@ -65,8 +64,7 @@ test('a double tap cannot buy a second letter', async () => {
 	const { api } = await renderVote();
 	api.setReply('POST /votes/{id}/hints/letter', { vote: buildVoteWithLetters(['M']), coins: 100 });
 	const button = await screen.findByRole('button', letterButton);
-	// Reading a `Response` body depends on the real ones.
-	jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+	installFakeTimers();
 
 	fireEvent.press(button);
 	await screen.findByLabelText('Letters so far: M');
