@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFriendAsks, useOwnAsks } from '../../api/asks';
 import { getItems, type PagedQuery } from '../../api/pagination';
 import { EmptyState } from '../../components/EmptyState';
+import { ListControls } from '../../components/ListControls';
 import { PagedList } from '../../components/PagedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonCards } from '../../components/Skeleton';
@@ -12,7 +12,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 import { FriendAskCard } from './FriendAskCard';
 import { OwnAskCard } from './OwnAskCard';
 
@@ -34,7 +33,7 @@ export function AskScreen({ navigation }: ScreenProps<'Ask'>): ReactElement {
 
 	return (
 		<TabScreen title={t('common:tabs.ask')}>
-			<View style={styles.sections}>
+			<ListControls>
 				<SegmentedControl
 					options={[
 						{ value: 'feed', label: t('feed.title') },
@@ -43,7 +42,7 @@ export function AskScreen({ navigation }: ScreenProps<'Ask'>): ReactElement {
 					value={section}
 					onChange={setSection}
 				/>
-			</View>
+			</ListControls>
 			{section === 'feed' ? (
 				<AskList
 					key={section}
@@ -109,7 +108,3 @@ function AskList<Ask extends { id: string }>({
 		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	sections: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
-});

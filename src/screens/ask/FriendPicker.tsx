@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { type Schoolmate, useFriends } from '../../api/friends';
 import { TEXT_LIMITS } from '../../api/textLimits';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ListControls } from '../../components/ListControls';
 import { PagedList } from '../../components/PagedList';
 import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
@@ -14,7 +14,6 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { spacing } from '../../theme';
 
 interface FriendPickerProps {
 	selectedFriends: Schoolmate[];
@@ -65,14 +64,14 @@ export function FriendPicker({
 			onBack={onClose}
 			footer={<Button label={doneLabel} onPress={onClose} />}
 		>
-			<View style={styles.search}>
+			<ListControls>
 				<SearchField
 					label={t('picker.search')}
 					value={searchText}
 					maxLength={TEXT_LIMITS.searchQuery.max}
 					onChangeText={setSearchText}
 				/>
-			</View>
+			</ListControls>
 			<PagedList
 				query={friends}
 				layout="grouped"
@@ -93,7 +92,3 @@ export function FriendPicker({
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	search: { paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
-});

@@ -1,17 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { usePostSearch } from '../../api/posts';
 import { TEXT_LIMITS } from '../../api/textLimits';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldError } from '../../components/FieldError';
+import { ListControls } from '../../components/ListControls';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { spacing } from '../../theme';
 import { getTextLength } from '../../utils/graphemes';
 import { PostCard } from './PostCard';
 
@@ -23,10 +22,10 @@ export function BoardSearchScreen(): ReactElement {
 
 	return (
 		<Screen title={t('title')}>
-			<View style={styles.field}>
+			<ListControls>
 				<SearchField autoFocus label={t('label')} value={inputText} onChangeText={setInputText} />
 				{isTooLong && <FieldError message={t('tooLong', TEXT_LIMITS.searchQuery)} />}
-			</View>
+			</ListControls>
 			{searchText && !isTooLong ? (
 				<SearchResults searchText={searchText} />
 			) : (
@@ -59,7 +58,3 @@ function SearchResults({ searchText }: { searchText: string }): ReactElement {
 		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	field: { gap: spacing.sm, paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
-});

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFriends } from '../../api/friends';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
+import { ListControls } from '../../components/ListControls';
 import { PagedList } from '../../components/PagedList';
 import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
@@ -11,7 +11,6 @@ import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElement {
 	const { t } = useTranslation('chat', { keyPrefix: 'newChat' });
@@ -21,9 +20,9 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
 
 	return (
 		<Screen title={t('title')}>
-			<View style={styles.search}>
+			<ListControls>
 				<SearchField label={t('search')} value={inputText} onChangeText={setInputText} />
-			</View>
+			</ListControls>
 			<PagedList
 				query={friends}
 				layout="grouped"
@@ -54,7 +53,3 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	search: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
-});

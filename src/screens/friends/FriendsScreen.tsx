@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useBadges } from '../../api/account';
 import type { Schoolmate } from '../../api/friends';
 import { TEXT_LIMITS } from '../../api/textLimits';
 import type { SheetAction } from '../../components/ActionSheet';
+import { ListControls } from '../../components/ListControls';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -12,7 +12,6 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useShareInvite } from '../../hooks/useShareInvite';
 import type { FriendsSection } from '../../navigation/flows/friends';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 import { DiscoverSection } from './DiscoverSection';
 import { FriendList } from './FriendList';
 import { RequestList } from './RequestList';
@@ -61,7 +60,7 @@ export function FriendsScreen({ route, navigation }: ScreenProps<'Friends'>): Re
 
 	return (
 		<Screen title={t('title')} headerActions={<OverflowMenu actions={menuActions} />}>
-			<View style={styles.controls}>
+			<ListControls>
 				<SearchField
 					label={t('search.label')}
 					value={searchText}
@@ -79,7 +78,7 @@ export function FriendsScreen({ route, navigation }: ScreenProps<'Friends'>): Re
 						onChange={showSection}
 					/>
 				)}
-			</View>
+			</ListControls>
 			{isSearching ? (
 				<SearchResults searchText={searchText.trim()} onSelect={openSheet} />
 			) : (
@@ -91,12 +90,3 @@ export function FriendsScreen({ route, navigation }: ScreenProps<'Friends'>): Re
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	controls: {
-		gap: spacing.md,
-		paddingTop: spacing.md,
-		paddingBottom: spacing.xs,
-		paddingHorizontal: spacing.lg,
-	},
-});

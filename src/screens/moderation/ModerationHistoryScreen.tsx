@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { type HistorySection, useModerationHistory } from '../../api/moderation';
 import { EmptyState } from '../../components/EmptyState';
+import { ListControls } from '../../components/ListControls';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonCards } from '../../components/Skeleton';
 import { ActionCard } from './ActionCard';
-import { sharedStyles } from './sharedStyles';
 
 const SECTIONS: HistorySection[] = ['actions', 'suspensions'];
 
@@ -19,13 +18,13 @@ export function ModerationHistoryScreen(): ReactElement {
 
 	return (
 		<Screen title={t('history.title')} offlineMessage={t('offline')}>
-			<View style={sharedStyles.sectionControl}>
+			<ListControls>
 				<SegmentedControl
 					options={SECTIONS.map((value) => ({ value, label: t(`history.${value}.title`) }))}
 					value={section}
 					onChange={setSection}
 				/>
-			</View>
+			</ListControls>
 			<PagedList
 				key={section}
 				query={query}

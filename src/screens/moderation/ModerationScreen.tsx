@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useQueueCounts } from '../../api/moderation';
 import { IconButton } from '../../components/IconButton';
+import { ListControls } from '../../components/ListControls';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabScreen } from '../../components/TabScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { CaseQueue } from './CaseQueue';
-import { sharedStyles } from './sharedStyles';
 import { VerificationQueue } from './VerificationQueue';
 
 type Queue = 'cases' | 'verifications';
@@ -40,7 +39,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
 				/>
 			}
 		>
-			<View style={sharedStyles.sectionControl}>
+			<ListControls>
 				<SegmentedControl
 					options={[
 						buildOption('cases', counts?.caseCount),
@@ -49,7 +48,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
 					value={queue}
 					onChange={showQueue}
 				/>
-			</View>
+			</ListControls>
 			{queue === 'cases' ? (
 				<CaseQueue onRefresh={refetchCounts} />
 			) : (

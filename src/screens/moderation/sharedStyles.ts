@@ -2,11 +2,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 
 export const sharedStyles = StyleSheet.create({
-	sectionControl: {
-		paddingTop: spacing.md,
-		paddingBottom: spacing.xs,
-		paddingHorizontal: spacing.lg,
-	},
 	card: { gap: spacing.md },
 	details: { gap: 6 },
 	wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

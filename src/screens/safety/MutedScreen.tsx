@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ListControls } from '../../components/ListControls';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { spacing } from '../../theme';
 import { MutedSenderList } from './MutedSenderList';
 import { MutedWordList } from './MutedWordList';
 
@@ -13,7 +12,7 @@ export function MutedScreen(): ReactElement {
 
 	return (
 		<Screen title={t('title')}>
-			<View style={styles.sections}>
+			<ListControls>
 				<SegmentedControl
 					options={[
 						{ value: 'words', label: t('words.title') },
@@ -22,12 +21,8 @@ export function MutedScreen(): ReactElement {
 					value={section}
 					onChange={setSection}
 				/>
-			</View>
+			</ListControls>
 			{section === 'words' ? <MutedWordList /> : <MutedSenderList />}
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	sections: { paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
-});
