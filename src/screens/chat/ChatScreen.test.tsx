@@ -83,6 +83,12 @@ test('the empty state leads to a thread with a chosen friend', async () => {
 	expect(await screen.findByText('Say hi to Minseo')).toBeOnTheScreen();
 });
 
+test('the friend search accepts no more characters than the server does', async () => {
+	await renderApp({ route: { name: 'NewChat' } });
+
+	expect(await screen.findByRole('searchbox')).toHaveProp('maxLength', 60);
+});
+
 test('a thread whose first message is waiting is listed', async () => {
 	const { server, threadOptions } = createChatBackend();
 	server.isReachable = false;

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFriends } from '../../api/friends';
+import { TEXT_LIMITS } from '../../api/textLimits';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListControls } from '../../components/ListControls';
@@ -21,7 +22,12 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
 	return (
 		<Screen title={t('title')}>
 			<ListControls>
-				<SearchField label={t('search')} value={inputText} onChangeText={setInputText} />
+				<SearchField
+					label={t('search')}
+					value={inputText}
+					maxLength={TEXT_LIMITS.searchQuery.max}
+					onChangeText={setInputText}
+				/>
 			</ListControls>
 			<PagedList
 				query={friends}
