@@ -1,16 +1,8 @@
 import type { BillingService, BillingStatus } from '../../src/services/billing';
 import type { ToolsClient } from '../toolsClient';
 
-const purchaseResults = [
-	'active',
-	'pending',
-	'failed',
-	'cancelled',
-	'unavailable',
-	'unreachable',
-	'unresponsive',
-] as const;
-export type PurchaseResult = (typeof purchaseResults)[number];
+export type PurchaseResult =
+	'active' | 'pending' | 'failed' | 'cancelled' | 'unavailable' | 'unreachable' | 'unresponsive';
 
 /** The store's pending and active subscriptions, by account ID. */
 export type Subscriptions = Record<string, BillingStatus | undefined>;
