@@ -122,12 +122,14 @@ test('the device stores only the newest 200 messages of a thread', async () => {
 
 test('a new message in a 5,000-message thread renders only its own row and the previous one', async () => {
 	const renderBubble = jest.spyOn(messageBubble, 'MessageBubble');
-	const { server, thread } = await renderLoadedThread(5000);
+	const { getReadMarks, server, thread } = await renderLoadedThread(5000);
 	renderBubble.mockClear();
 
 	server.deliverPeerMessage(thread, 'library at 5?');
 
-	await waitFor(() => expect(getListedNumbers()).toHaveLength(5001));
+	// The read mark renders the screen again, so the count includes it.
+	await waitFor(() => expect(getReadMarks()).toEqual([5000, 5001]));
+	expect(getListedNumbers()).toHaveLength(5001);
 	expect(renderBubble.mock.calls.map(([{ item }]) => item.text)).toEqual([
 		'library at 5?',
 		'message 5000',
