@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
 import { type CardColor, spacing } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Headline } from './Headline';
@@ -20,8 +21,10 @@ export function EmptyState({
 	message,
 	action,
 }: EmptyStateProps): ReactElement {
+	const isSmallScreen = useIsSmallScreen();
+
 	return (
-		<View style={styles.container}>
+		<View style={[styles.container, isSmallScreen && styles.compact]}>
 			<NoteIllustration emoji={emoji} color={color} />
 			<Headline title={title} message={message} />
 			{action && <Button style={styles.action} {...action} />}
@@ -36,5 +39,7 @@ const styles = StyleSheet.create({
 		gap: spacing.lg,
 		padding: spacing.lg,
 	},
+	// Keeps the action in view below a list's filters.
+	compact: { gap: spacing.md, padding: 0 },
 	action: { alignSelf: 'center', minWidth: 200, maxWidth: '100%' },
 });

@@ -7,7 +7,8 @@ export const vote = {
 		alreadyCounted: '이 투표는 이미 잘 전달됐어요.',
 	},
 	disclosure: {
-		title: '내 정보는 어디까지 보여요?',
+		link: '내 정보는 어디까지 보여요?',
+		title: '어디까지 보여요?',
 		introduction: '내가 고른 친구에게 몇 분 뒤에 이름 없이 질문이 전달돼요.',
 		freeTitle: '내 성별과 학년',
 		freeMessage: '무료로 보여요. 학년은 같은 학년이 3명 이상일 때만 보여요.',

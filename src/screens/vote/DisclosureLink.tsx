@@ -13,7 +13,7 @@ export function DisclosureLink(): ReactElement {
 	return (
 		<>
 			<Button
-				label={t('title')}
+				label={t('link')}
 				icon="shield-check-outline"
 				variant="text"
 				size="small"

@@ -6,27 +6,38 @@ import { FieldGroup } from '../../components/FieldGroup';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Sheet, type SheetProps } from '../../components/Sheet';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 
 export interface DisclosureSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'onClosed'> {
 	action: ButtonProps;
 }
 
+const HINTS = [
+	{ name: 'free', icon: 'school-outline', tone: 'success' },
+	{ name: 'class', icon: 'door', tone: 'info' },
+	{ name: 'nickname', icon: 'format-letter-case', tone: 'info' },
+] as const;
+
 /** What a vote reveals about its voter. `action` is not pinned, so it never hides the warning. */
 export function DisclosureSheet({ action, ...sheetProps }: DisclosureSheetProps): ReactElement {
 	const { t } = useTranslation('vote', { keyPrefix: 'disclosure' });
+	const isSmallScreen = useIsSmallScreen();
 
 	return (
 		<Sheet {...sheetProps} title={t('title')}>
-			<AppText color="supportingText">{t('introduction')}</AppText>
+			<AppText variant={isSmallScreen ? 'small' : 'body'} color="supportingText">
+				{t('introduction')}
+			</AppText>
 			<FieldGroup>
-				<Row
-					icon="school-outline"
-					tone="success"
-					title={t('freeTitle')}
-					subtitle={t('freeMessage')}
-				/>
-				<Row icon="door" title={t('classTitle')} subtitle={t('classMessage')} />
-				<Row icon="format-letter-case" title={t('nicknameTitle')} subtitle={t('nicknameMessage')} />
+				{HINTS.map(({ name, ...appearance }) => (
+					<Row
+						key={name}
+						{...appearance}
+						title={t(`${name}Title`)}
+						titleVariant={isSmallScreen ? 'smallStrong' : 'bodyStrong'}
+						subtitle={t(`${name}Message`)}
+					/>
+				))}
 			</FieldGroup>
 			<Notice tone="warning" icon="eye-outline" message={t('warning')} />
 			<Button {...action} />
