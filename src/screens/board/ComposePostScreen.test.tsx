@@ -161,17 +161,28 @@ test('an anonymous draft is never applied to a first attempt that was named', as
 	expect(app.api.getRequests('PUT /posts/{id}')).toEqual([]);
 });
 
-test('a failed photo blocks posting until its retry succeeds', async () => {
+async function addFailingPhoto({ api, user }) {
+	api.setReply('POST /uploads', failConnection);
+	await user.press(getButton(/Add photos/));
+	await user.press(getButton('Choose from my photos'));
+	await screen.findByRole('button', { name: 'Retry uploading Photo 1' });
+}
+
+test('a failed photo blocks posting', async () => {
+	const app = await startDraft();
+
+	await addFailingPhoto(app);
+
+	expect(getButton('Post anonymously')).toBeDisabled();
+});
+
+test('a photo whose retry succeeds is sent with the post', async () => {
 	const app = await startDraft();
 	const photo = buildUploadedPhoto();
-	app.api.setReply('POST /uploads', failConnection);
-	await app.user.press(getButton(/Add photos/));
-	await app.user.press(getButton('Choose from my photos'));
-	const retryButton = await screen.findByRole('button', { name: 'Retry uploading Photo 1' });
-	expect(getButton('Post anonymously')).toBeDisabled();
-
+	await addFailingPhoto(app);
 	app.api.setReply('POST /uploads', photo);
-	await app.user.press(retryButton);
+
+	await app.user.press(getButton('Retry uploading Photo 1'));
 	await waitFor(() => expect(getButton('Post anonymously')).toBeEnabled());
 
 	expect(await publishDraft(app)).toMatchObject({ photoUrls: [photo.path] });

@@ -23,6 +23,11 @@ test('a row shows the last message and the unread count', async () => {
 	expect(
 		screen.getByRole('button', { name: /^Minseo, 1 unread, library at 5\?/ }),
 	).toBeOnTheScreen();
+});
+
+test('a row marks a last message that the student sent', async () => {
+	await renderThreadList();
+
 	expect(screen.getByRole('button', { name: /^Dohyun, You: see you/ })).toBeOnTheScreen();
 });
 

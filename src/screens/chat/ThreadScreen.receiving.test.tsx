@@ -25,12 +25,19 @@ function buildDescendingRange(first: number, last: number) {
 	return Array.from({ length: first - last + 1 }, (_, index) => first - index);
 }
 
-test('a live message appears and is marked as read', async () => {
+test('a live message appears', async () => {
+	const { server, thread } = await renderThread(1);
+
+	server.deliverPeerMessage(thread, 'library at 5?');
+
+	expect(await screen.findByRole('button', { name: 'Minseo: library at 5?' })).toBeOnTheScreen();
+});
+
+test('a live message is marked as read', async () => {
 	const { getReadMarks, server, thread } = await renderThread(1);
 
 	server.deliverPeerMessage(thread, 'library at 5?');
 
-	await screen.findByRole('button', { name: 'Minseo: library at 5?' });
 	await waitFor(() => expect(getReadMarks()).toEqual([1, 2]));
 });
 

@@ -16,13 +16,21 @@ async function renderPasskeys(items, options = {}) {
 	return { ...app, pressButton: (name) => app.user.press(screen.getByRole('button', { name })) };
 }
 
-test('a new passkey is sent with its ceremony and then listed', async () => {
-	const { api, services, pressButton } = await renderPasskeys([]);
+test('a new passkey is listed', async () => {
+	const { api, pressButton } = await renderPasskeys([]);
 	api.setReply('GET /passkeys', { items: [passkey] });
 
 	await pressButton('Add a passkey');
 
 	expect(await screen.findByText('iPhone passkey')).toBeOnTheScreen();
+});
+
+test('a new passkey is sent with its ceremony', async () => {
+	const { api, services, pressButton } = await renderPasskeys([]);
+
+	await pressButton('Add a passkey');
+
+	await screen.findByRole('alert');
 	expect(services.passkeys.createPasskey).toHaveBeenCalledWith(PASSKEY_CHALLENGE.options);
 	expect(api.getRequests(FINISH_ROUTE)).toMatchObject([
 		{ body: { ceremonyId: 'ceremony-1', credential: { id: 'credential-1' }, platform: 'ios' } },
