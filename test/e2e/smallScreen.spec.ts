@@ -1,11 +1,10 @@
 import { expect, test } from './support/fixtures';
 
-/** A 320×568 screen without its status bar. */
-const VIEWPORT = { width: 320, height: 548 };
+// A 320×568 screen without its status bar.
+test.use({ viewport: { width: 320, height: 548 } });
 
 test('the empty Board shows its button without scrolling', async ({ createStudent, openApp }) => {
 	const phone = await openApp(await createStudent());
-	await phone.page.setViewportSize(VIEWPORT);
 
 	await phone.openTab('board');
 
@@ -20,7 +19,6 @@ test('the vote disclosure shows its button without scrolling', async ({
 }) => {
 	const voter = await createStudent({ friendCount: 4 });
 	const phone = await openApp(voter);
-	await phone.page.setViewportSize(VIEWPORT);
 
 	await phone.tapButton(voter.friends[0].nickname);
 
