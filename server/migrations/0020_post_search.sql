@@ -1,5 +1,5 @@
 -- A Bloom filter of the characters and character pairs in the words of `input`, in lower case. A text
--- can contain a word only if its signature has every bit of the word's. Trigrams would not do, since
+-- can contain a word only if its signature has every bit of the word's. Trigrams are unsuitable, since
 -- most Korean words have two syllables.
 create function compute_search_signature(input text)
 returns bit(1024) language sql immutable parallel safe
@@ -28,5 +28,4 @@ create trigger set_search_signature before insert or update of title, body on po
 for each row execute function set_search_signature();
 
 -- A search scans one school's part of this index, and reads only the posts whose signature matches.
-create index posts_by_school on posts (school_id, created_at, id) include (search_signature);
-drop index posts_school_id_created_at_id_idx;
+create index posts_search_signatures on posts (school_id, created_at, id) include (search_signature);

@@ -1,4 +1,7 @@
 //! Each list has a statement of its own, so that its prepared plan uses the matching index.
+//!
+//! SQLx treats every column of a function as nullable, so the lists skip its check of column types.
+//! The alternative, selecting the row as one composite value, is 5% slower per page.
 
 use chrono::NaiveDate;
 use sqlx::PgPool;
@@ -15,10 +18,11 @@ pub async fn list_all_posts(
     viewer_id: Uuid,
     upper_bound: Cursor,
 ) -> sqlx::Result<Vec<VisiblePost>> {
-    sqlx::query_scalar!(
-        r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
-           where (created_at, id) < ($2, $3)
-           order by created_at desc, id desc limit $4"#,
+    sqlx::query_as_unchecked!(
+        VisiblePost,
+        "select * from find_visible_posts($1)
+         where (created_at, id) < ($2, $3)
+         order by created_at desc, id desc limit $4",
         viewer_id,
         upper_bound.timestamp,
         upper_bound.id,
@@ -34,10 +38,11 @@ pub async fn list_category_posts(
     category: PostCategory,
     upper_bound: Cursor,
 ) -> sqlx::Result<Vec<VisiblePost>> {
-    sqlx::query_scalar!(
-        r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
-           where category = $2 and (created_at, id) < ($3, $4)
-           order by created_at desc, id desc limit $5"#,
+    sqlx::query_as_unchecked!(
+        VisiblePost,
+        "select * from find_visible_posts($1)
+         where category = $2 and (created_at, id) < ($3, $4)
+         order by created_at desc, id desc limit $5",
         viewer_id,
         category as PostCategory,
         upper_bound.timestamp,
@@ -53,10 +58,11 @@ pub async fn list_own_posts(
     author_id: Uuid,
     upper_bound: Cursor,
 ) -> sqlx::Result<Vec<VisiblePost>> {
-    sqlx::query_scalar!(
-        r#"select post as "post!: VisiblePost" from find_visible_posts($1) post
-           where is_author and (created_at, id) < ($2, $3)
-           order by created_at desc, id desc limit $4"#,
+    sqlx::query_as_unchecked!(
+        VisiblePost,
+        "select * from find_visible_posts($1)
+         where is_author and (created_at, id) < ($2, $3)
+         order by created_at desc, id desc limit $4",
         author_id,
         upper_bound.timestamp,
         upper_bound.id,
