@@ -9,9 +9,10 @@ use crate::{
     chat::{prune_rate_limiter, spawn_message_writers},
     realtime::Relay,
     state::AppState,
+    votes::spawn_vote_writers,
 };
 
-/// The session reader, the message writers and the relay. Dropping this aborts them.
+/// The session reader, the vote and message writers, and the relay. Dropping this aborts them.
 pub struct BackgroundTasks {
     state: AppState,
     notifier: AbortOnDropHandle<()>,
@@ -31,6 +32,7 @@ impl BackgroundTasks {
         other_tasks.spawn(relay.clone().run_listener(listener));
         other_tasks.spawn(prune_rate_limiter(state.clone()));
         other_tasks.spawn(run_session_reader(state.clone()));
+        spawn_vote_writers(state, &mut other_tasks);
         spawn_message_writers(state, &mut other_tasks);
 
         let notifier_stop_token = CancellationToken::new();
@@ -43,8 +45,8 @@ impl BackgroundTasks {
         })
     }
 
-    /// Resolves if a task panics. The process must then exit: it would stay ready while it
-    /// authenticates no request, or stores or relays no message.
+    /// Resolves if a task panics. The process must then exit: it would stay ready while that
+    /// task's work is left undone.
     pub async fn wait_for_failure(&mut self) -> anyhow::Error {
         let result = tokio::select! {
             result = &mut self.notifier => result,

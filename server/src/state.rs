@@ -20,7 +20,7 @@ use crate::{
     realtime::Hub,
     text_filter::TextFilter,
     uploads::processor::PhotoProcessor,
-    votes::QuestionCache,
+    votes::{QuestionCache, VoteQueue},
 };
 
 const MIN_SECRET_BYTES: usize = 32;
@@ -51,6 +51,7 @@ pub struct SharedState {
     pub relying_party: Option<Webauthn>,
     pub text_filter: TextFilter,
     pub question_cache: QuestionCache,
+    pub vote_queue: VoteQueue,
     pub hub: Hub,
     pub message_queue: MessageQueue,
     pub message_rate_limiter: MessageRateLimiter,
@@ -78,6 +79,7 @@ impl AppState {
             relying_party: build_relying_party(&config)?,
             text_filter: TextFilter::load(config.text_filter_file.as_deref())?,
             question_cache: QuestionCache::default(),
+            vote_queue: VoteQueue::default(),
             hub: Hub::default(),
             message_queue: MessageQueue::default(),
             message_rate_limiter: MessageRateLimiter::new(

@@ -5,44 +5,25 @@ use uuid::Uuid;
 
 use super::{AuthenticatedUser, Role, UserStatus};
 use crate::{
-    batch_queue::{BatchQueue, Reply},
-    error::{ApiResult, ErrorCode},
+    batch_queue::{BatchQueue, send_results},
+    error::ApiResult,
     state::AppState,
 };
 
-/// Takes a session ID.
-pub type SessionQueue = BatchQueue<Uuid, ApiResult<AuthenticatedUser>>;
+/// Takes a session ID, and answers `None` if the session is revoked.
+pub type SessionQueue = BatchQueue<Uuid, ApiResult<Option<AuthenticatedUser>>>;
 
 pub async fn run_session_reader(state: AppState) {
-    state
-        .session_queue
-        .run_worker(|session_ids, replies| process_batch(&state, session_ids, replies))
-        .await;
+    let process_batch = |session_ids, replies| async {
+        send_results(replies, load_users(&state, session_ids).await)
+    };
+    state.session_queue.run_worker(process_batch).await;
 }
 
-async fn process_batch(
+async fn load_users(
     state: &AppState,
     session_ids: Vec<Uuid>,
-    replies: Vec<Reply<ApiResult<AuthenticatedUser>>>,
-) {
-    let users = load_users(state, &session_ids).await;
-    for (session_id, reply) in session_ids.into_iter().zip(replies) {
-        let _ = reply.send(match &users {
-            Ok(users) => find_session_user(users, session_id),
-            Err(error) => Err(error.clone()),
-        });
-    }
-}
-
-fn find_session_user(
-    users: &[AuthenticatedUser],
-    session_id: Uuid,
-) -> ApiResult<AuthenticatedUser> {
-    let user = users.iter().find(|user| user.session_id == session_id);
-    Ok(user.ok_or(ErrorCode::Unauthenticated)?.clone())
-}
-
-async fn load_users(state: &AppState, session_ids: &[Uuid]) -> ApiResult<Vec<AuthenticatedUser>> {
+) -> ApiResult<Vec<Option<AuthenticatedUser>>> {
     let users = sqlx::query_as!(
         AuthenticatedUser,
         r#"select users.id, sessions.id as session_id, role as "role: Role",
@@ -56,10 +37,17 @@ async fn load_users(state: &AppState, session_ids: &[Uuid]) -> ApiResult<Vec<Aut
                -- The limit keeps this one index lookup per session.
                lateral (select * from users where id = sessions.user_id limit 1) as users
            where sessions.id = any ($1) and status <> 'deleting'"#,
-        session_ids,
+        &session_ids,
         state.clock.now(),
     )
     .fetch_all(&state.pool)
     .await?;
-    Ok(users)
+
+    let results = session_ids.into_iter().map(|session_id| {
+        users
+            .iter()
+            .find(|user| user.session_id == session_id)
+            .cloned()
+    });
+    Ok(results.collect())
 }

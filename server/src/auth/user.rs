@@ -4,7 +4,10 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{error::ApiResult, state::AppState};
+use crate::{
+    error::{ApiResult, ErrorCode},
+    state::AppState,
+};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -46,8 +49,9 @@ pub async fn authenticate_token(
 ) -> ApiResult<AuthenticatedUser> {
     let now = state.clock.now();
     let claims = state.token_codec.decode_access_token(access_token, now)?;
-    state
+    let user = state
         .session_queue
         .submit_request(claims.session_id)
-        .await?
+        .await??;
+    Ok(user.ok_or(ErrorCode::Unauthenticated)?)
 }

@@ -61,8 +61,9 @@ pub async fn block_student(
     delete_friendship(&mut transaction, student.id, id).await?;
     cancel_request(&mut transaction, student.id, id).await?;
     cancel_request(&mut transaction, id, student.id).await?;
-    queries::delete_votes_between(&mut transaction, student.id, id).await?;
+    // `mark_read_until` also locks notifications before votes.
     queries::delete_named_content_notifications(&mut transaction, student.id, id).await?;
+    queries::delete_votes_between(&mut transaction, student.id, id).await?;
     transaction.commit().await?;
 
     state.hub.publish_event(&[id], &ServerEvent::AccountChanged);

@@ -9,8 +9,9 @@ pub async fn remove_from_open_polls(
     user_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "update voters set option_ids = array_remove(option_ids, $1), poll_id = gen_random_uuid()
-         where $1 = any(option_ids)",
+        "update voters set option_ids = array_remove(option_ids, $1), upcoming_option_ids = '{}',
+             poll_id = gen_random_uuid()
+         where $1 = any(option_ids) or $1 = any(upcoming_option_ids)",
         user_id,
     )
     .execute(connection)

@@ -13,8 +13,7 @@ pub const OPTION_COUNT: usize = 4;
 /// Close to 1, because how often a friend appears must say little about that friend's gender.
 const OTHER_GENDER_WEIGHT: f64 = 1.25;
 
-#[derive(Clone, Debug, sqlx::Type)]
-#[sqlx(type_name = "poll_candidate")]
+#[derive(Clone, Debug)]
 pub struct Candidate {
     pub id: Uuid,
     pub nickname: String,

@@ -5,16 +5,15 @@ use chrono::TimeDelta;
 use uuid::Uuid;
 
 use super::{
-    polls::{build_voting_state, draw_next_poll, draw_shuffled_poll, load_voting_state},
-    queries::{self, IssuedPoll, Voter},
-    record::{NewVote, record_vote},
+    polls::{Redraw, build_voting_state, issue_polls, load_voting_state},
+    queries::{self, Voter},
     round::get_coins_per_vote,
     schemas::{CastVoteRequest, CastVoteResponse, ReplacePollRequest, VotingState},
+    writer::NewVote,
 };
 use crate::{
-    anonymity::compute_visible_at,
     auth::{ActiveStudent, VerifiedStudent},
-    error::{ApiResult, ErrorCode},
+    error::{ApiError, ApiResult, ErrorCode},
     extract::Json,
     rate_limit::RateLimit,
     state::AppState,
@@ -36,10 +35,7 @@ pub async fn get_next_poll(
     State(state): State<AppState>,
     student: VerifiedStudent,
 ) -> ApiResult<Json<VotingState>> {
-    let mut connection = state.pool.acquire().await?;
-    Ok(Json(
-        load_voting_state(&state, &mut connection, &student).await?,
-    ))
+    Ok(Json(load_voting_state(&state, &student).await?))
 }
 
 /// Redraws the options of the open poll. With any other `pollId`, it changes nothing.
@@ -54,7 +50,7 @@ pub async fn shuffle_poll(
     ActiveStudent(student): ActiveStudent,
     Json(request): Json<ReplacePollRequest>,
 ) -> ApiResult<Json<VotingState>> {
-    replace_poll(&state, &student, request.poll_id, draw_shuffled_poll).await
+    replace_poll(&state, &student, request.poll_id, Redraw::Shuffle).await
 }
 
 /// Moves from the open poll to the next question. With any other `pollId`, it changes nothing.
@@ -71,26 +67,23 @@ pub async fn skip_poll(
     ActiveStudent(student): ActiveStudent,
     Json(request): Json<ReplacePollRequest>,
 ) -> ApiResult<Json<VotingState>> {
-    replace_poll(&state, &student, request.poll_id, draw_next_poll).await
+    replace_poll(&state, &student, request.poll_id, Redraw::Skip).await
 }
 
 async fn replace_poll(
     state: &AppState,
     student: &VerifiedStudent,
     poll_id: Uuid,
-    draw_poll: fn(&AppState, &Voter) -> IssuedPoll,
+    redraw: Redraw,
 ) -> ApiResult<Json<VotingState>> {
     SHUFFLES_AND_SKIPS.count_request(state, student.id).await?;
-    let mut connection = state.pool.acquire().await?;
-    if let Some(voter) =
-        queries::find_voter(state, &mut connection, student, state.clock.now()).await?
-        && voter.poll_id == poll_id
+    if let Some(voter) = queries::find_voter(state, student).await?
+        && voter.poll.id == poll_id
     {
-        queries::replace_open_poll(&mut connection, &voter, &draw_poll(state, &voter)).await?;
+        let candidates = queries::list_candidates(state, student).await?;
+        issue_polls(state, &voter, &candidates, redraw).await?;
     }
-    Ok(Json(
-        load_voting_state(state, &mut connection, student).await?,
-    ))
+    Ok(Json(load_voting_state(state, student).await?))
 }
 
 /// Votes for an option of the open poll, credits the coins and returns what comes next.
@@ -107,47 +100,39 @@ pub async fn cast_vote(
     ActiveStudent(student): ActiveStudent,
     Json(request): Json<CastVoteRequest>,
 ) -> ApiResult<Json<CastVoteResponse>> {
-    let mut connection = state.pool.acquire().await?;
-    let now = state.clock.now();
-    let voter = queries::find_voter(&state, &mut connection, &student, now).await?;
-    let mut voter = validate_vote(voter, &request)?;
-
-    let coin_amount = get_coins_per_vote(student.is_prime);
-    voter.round.add_vote(voter.question.id, coin_amount, now);
-    voter.last_voted_poll_id = Some(voter.poll_id);
-    let next_poll = draw_next_poll(&state, &voter);
     let vote = NewVote {
-        voter: &voter,
+        voter_id: student.id,
+        poll_id: request.poll_id,
         target_id: request.target_id,
-        coin_amount,
-        next_poll: &next_poll,
-        cast_at: now,
-        visible_at: compute_visible_at(&state),
+        coin_amount: get_coins_per_vote(student.is_prime),
+    };
+    let Some(stored) = state.vote_queue.submit_request(vote).await?? else {
+        let voter = queries::find_voter(&state, &student).await?;
+        return Err(explain_refusal(
+            &voter.ok_or(ErrorCode::PollExpired)?,
+            &request,
+        ));
     };
 
-    let Some(coins) = record_vote(&mut connection, vote).await? else {
-        // If no concurrent request closed the poll, the friendship is what was missing.
-        validate_vote(
-            queries::find_voter(&state, &mut connection, &student, now).await?,
-            &request,
-        )?;
-        return Err(ErrorCode::NotFriends.with_field("targetId"));
+    let next = match build_voting_state(&state, &student, &stored.round, &stored.next_poll).await? {
+        Some(next) => next,
+        None => load_voting_state(&state, &student).await?,
     };
-    let next = build_voting_state(&student, &voter, next_poll, now);
-    Ok(Json(CastVoteResponse { coins, next }))
+    Ok(Json(CastVoteResponse {
+        coins: stored.coins,
+        next,
+    }))
 }
 
-/// Returns the voter if `request` names an option of that voter's open poll.
-fn validate_vote(voter: Option<Voter>, request: &CastVoteRequest) -> ApiResult<Voter> {
-    let voter = voter.ok_or(ErrorCode::PollExpired)?;
-    if voter.last_voted_poll_id == Some(request.poll_id) {
-        return Err(ErrorCode::DuplicateVote.into());
+/// Why the writer did not store the vote of `request`.
+fn explain_refusal(voter: &Voter, request: &CastVoteRequest) -> ApiError {
+    if voter.poll.last_voted_id == Some(request.poll_id) {
+        ErrorCode::DuplicateVote.into()
+    } else if voter.round.locked_until.is_some() {
+        ErrorCode::RoundLocked.into()
+    } else if voter.poll.id != request.poll_id || !voter.option_ids.contains(&request.target_id) {
+        ErrorCode::PollExpired.into()
+    } else {
+        ErrorCode::NotFriends.with_field("targetId")
     }
-    if voter.round.locked_until.is_some() {
-        return Err(ErrorCode::RoundLocked.into());
-    }
-    if voter.poll_id != request.poll_id || !voter.option_ids.contains(&request.target_id) {
-        return Err(ErrorCode::PollExpired.into());
-    }
-    Ok(voter)
 }

@@ -5,14 +5,17 @@ mod handlers;
 mod polls;
 mod queries;
 mod questions;
-mod record;
 mod round;
 pub mod schemas;
+mod writer;
 
 use chrono::TimeDelta;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-pub use self::questions::QuestionCache;
+pub use self::{
+    questions::QuestionCache,
+    writer::{VoteQueue, spawn_vote_writers},
+};
 use crate::state::AppState;
 
 /// The span of "this week". A rolling window needs no time zone.

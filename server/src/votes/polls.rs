@@ -1,93 +1,124 @@
-//! Issuing a poll, and the state of the Vote screen that follows from it.
+//! Issuing polls, and the state of the Vote screen that follows from them.
 
-use chrono::{DateTime, Utc};
-use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
-    draw::{OPTION_COUNT, draw_options},
-    queries::{self, IssuedPoll, Voter},
-    round::{ROUND_SIZE, get_coins_per_vote},
-    schemas::{FriendShortage, Poll, PollQuestion, VotingState},
+    draw::{Candidate, OPTION_COUNT, draw_options},
+    queries::{self, OpenPoll, Voter},
+    questions::order_questions,
+    round::{ROUND_SIZE, Round, get_coins_per_vote},
+    schemas::{FriendShortage, Poll, VotingState},
 };
 use crate::{auth::VerifiedStudent, error::ApiResult, state::AppState, students::PublicProfile};
 
-/// Draws options for the question that follows the open one.
-pub fn draw_next_poll(state: &AppState, voter: &Voter) -> IssuedPoll {
-    draw_poll(state, voter, &voter.next_question, &[])
+pub enum Redraw {
+    /// The poll lacks options.
+    Refill,
+    Shuffle,
+    Skip,
 }
 
-/// Draws other options for the open question.
-pub fn draw_shuffled_poll(state: &AppState, voter: &Voter) -> IssuedPoll {
-    draw_poll(state, voter, &voter.question, &voter.option_ids)
-}
-
-fn draw_poll(
+/// Replaces the open poll and the later ones of the round, unless there are too few `candidates`.
+pub async fn issue_polls(
     state: &AppState,
     voter: &Voter,
-    question: &PollQuestion,
-    replaced_ids: &[Uuid],
-) -> IssuedPoll {
-    let options = draw_options(
-        &voter.candidates,
-        replaced_ids,
-        voter.gender,
-        &mut rand::rng(),
-    )
-    .into_iter()
-    .map(|friend| PublicProfile::new(state, friend.id, friend.nickname.clone(), friend.avatar_id))
-    .collect();
-    IssuedPoll {
-        id: Uuid::new_v4(),
-        question: question.clone(),
-        options,
+    candidates: &[Candidate],
+    redraw: Redraw,
+) -> sqlx::Result<()> {
+    if candidates.len() < OPTION_COUNT {
+        return Ok(());
     }
+    let open_id = voter.poll.question_id;
+    let answered_ids = &voter.round.question_ids;
+    let questions = state
+        .question_cache
+        .load_questions(&state.pool, open_id)
+        .await?;
+    let mut question_ids = order_questions(&questions, voter.question_seed, open_id, answered_ids);
+    let mut replaced_ids: &[Uuid] = &[];
+    match redraw {
+        Redraw::Refill => {}
+        Redraw::Shuffle => replaced_ids = &voter.option_ids,
+        Redraw::Skip => question_ids.retain(|id| *id != open_id),
+    }
+    // The extra question opens the next round.
+    question_ids.truncate(ROUND_SIZE + 1);
+
+    let option_ids = draw_round(candidates, replaced_ids, voter);
+    queries::replace_polls(&state.pool, voter, &question_ids, &option_ids).await
+}
+
+/// The options of each remaining poll of the round. The first avoids `replaced_ids`.
+fn draw_round(candidates: &[Candidate], replaced_ids: &[Uuid], voter: &Voter) -> Vec<Uuid> {
+    let rng = &mut rand::rng();
+    let mut options = draw_options(candidates, replaced_ids, voter.gender, rng);
+    for _ in voter.round.question_ids.len() + 1..ROUND_SIZE {
+        options.extend(draw_options(candidates, &[], voter.gender, rng));
+    }
+    options.iter().map(|option| option.id).collect()
 }
 
 /// Loads the student's state. It first creates a missing row of `voters` and redraws a poll that
 /// lacks options, and reads again after either write, which a concurrent request may have won.
 pub async fn load_voting_state(
     state: &AppState,
-    connection: &mut PgConnection,
     student: &VerifiedStudent,
 ) -> ApiResult<VotingState> {
-    let now = state.clock.now();
     loop {
-        let Some(voter) = queries::find_voter(state, connection, student, now).await? else {
-            queries::insert_voter(connection, student.id).await?;
+        let Some(voter) = queries::find_voter(state, student).await? else {
+            queries::insert_voter(&state.pool, student.id).await?;
             continue;
         };
-        let poll = queries::load_open_poll(state, connection, &voter).await?;
-        if poll.options.len() >= voter.candidates.len().min(OPTION_COUNT) {
-            return Ok(build_voting_state(student, &voter, poll, now));
+        if let Some(voting_state) =
+            build_voting_state(state, student, &voter.round, &voter.poll).await?
+        {
+            return Ok(voting_state);
         }
-        let redrawn_poll = draw_poll(state, &voter, &voter.question, &[]);
-        queries::replace_open_poll(connection, &voter, &redrawn_poll).await?;
+        let candidates = queries::list_candidates(state, student).await?;
+        if candidates.len() < OPTION_COUNT {
+            return Ok(build_friend_shortage(state, candidates));
+        }
+        issue_polls(state, &voter, &candidates, Redraw::Refill).await?;
     }
 }
 
-pub fn build_voting_state(
+/// Returns `None` if the round is open and `poll` lacks options.
+pub async fn build_voting_state(
+    state: &AppState,
     student: &VerifiedStudent,
-    voter: &Voter,
-    poll: IssuedPoll,
-    now: DateTime<Utc>,
-) -> VotingState {
-    if let Some(cooldown) = voter.round.get_cooldown(now) {
-        return VotingState::Cooldown(cooldown);
+    round: &Round,
+    poll: &OpenPoll,
+) -> ApiResult<Option<VotingState>> {
+    if let Some(cooldown) = round.get_cooldown(state.clock.now()) {
+        return Ok(Some(VotingState::Cooldown(cooldown)));
     }
     if poll.options.len() < OPTION_COUNT {
-        return VotingState::NeedsFriends(FriendShortage {
-            friends: poll.options,
-            required_friend_count: OPTION_COUNT,
-        });
+        return Ok(None);
     }
-    VotingState::Poll(Poll {
+    let question = state
+        .question_cache
+        .load_question(&state.pool, poll.question_id)
+        .await?;
+    let options = poll.options.iter().map(|option| {
+        PublicProfile::new(state, option.id, option.nickname.clone(), option.avatar_id)
+    });
+    Ok(Some(VotingState::Poll(Poll {
         id: poll.id,
-        question: poll.question,
-        options: poll.options,
-        round_vote_count: voter.round.question_ids.len(),
+        question,
+        options: options.collect(),
+        round_vote_count: round.question_ids.len(),
         round_size: ROUND_SIZE,
         coins_per_vote: get_coins_per_vote(student.is_prime),
-        has_voted_before: voter.last_voted_poll_id.is_some(),
+        has_voted_before: poll.last_voted_id.is_some(),
+    })))
+}
+
+fn build_friend_shortage(state: &AppState, friends: Vec<Candidate>) -> VotingState {
+    VotingState::NeedsFriends(FriendShortage {
+        friends: friends
+            .into_iter()
+            .map(|friend| PublicProfile::new(state, friend.id, friend.nickname, friend.avatar_id))
+            .collect(),
+        required_friend_count: OPTION_COUNT,
     })
 }

@@ -1,60 +1,48 @@
-//! SQL for polls and voting.
+//! SQL for polls. `writer` has the statement that stores votes.
 
-use anyhow::Context;
-use chrono::{DateTime, Utc};
-use sqlx::PgConnection;
+use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{
     RECENT_VOTE_WINDOW,
     draw::{Candidate, OPTION_COUNT},
-    questions::{find_next_question, find_question},
-    round::Round,
-    schemas::PollQuestion,
+    round::{ROUND_SIZE, Round},
 };
-use crate::{
-    auth::VerifiedStudent,
-    error::ApiResult,
-    state::AppState,
-    students::{Gender, PublicProfile},
-};
+use crate::{auth::VerifiedStudent, state::AppState, students::Gender};
 
-// These limits keep the cost of a draw independent of the number of friends and votes. The scan of
-// friends starts at a random ID and wraps around; the candidates are a random sample of it.
-const MAX_SCANNED_FRIENDS: i64 = 100;
+// These limits bound the lookups of a draw, however many friends and votes there are.
+const MAX_CANDIDATE_COUNT: usize = ROUND_SIZE * OPTION_COUNT;
 const MAX_COUNTED_VOTES: i64 = 15;
 
-/// Enough for a shuffle to replace every option.
-const CANDIDATE_COUNT: i64 = 2 * OPTION_COUNT as i64;
-
-/// A row of `voters`, with all that is needed to draw the poll that follows the open one.
 pub struct Voter {
     pub id: Uuid,
     pub gender: Gender,
+    pub question_seed: i64,
     pub round: Round,
-    pub poll_id: Uuid,
-    pub question: PollQuestion,
+    pub poll: OpenPoll,
+    /// The options of `poll` as they were issued.
     pub option_ids: Vec<Uuid>,
-    pub last_voted_poll_id: Option<Uuid>,
-    pub next_question: PollQuestion,
-    pub candidates: Vec<Candidate>,
 }
 
-pub struct IssuedPoll {
+pub struct OpenPoll {
     pub id: Uuid,
-    pub question: PollQuestion,
-    /// Fewer than `OPTION_COUNT` if the voter has too few friends.
-    pub options: Vec<PublicProfile>,
+    /// The poll of the voter's latest vote.
+    pub last_voted_id: Option<Uuid>,
+    pub question_id: i32,
+    /// Those who are still friends. With fewer than `OPTION_COUNT`, the poll must be drawn again.
+    pub options: Vec<PollOption>,
 }
 
-impl IssuedPoll {
-    pub fn list_option_ids(&self) -> Vec<Uuid> {
-        self.options.iter().map(|option| option.id).collect()
-    }
+#[derive(Debug, sqlx::Type)]
+#[sqlx(type_name = "poll_option")]
+pub struct PollOption {
+    pub id: Uuid,
+    pub nickname: String,
+    pub avatar_id: Option<Uuid>,
 }
 
 /// Creates the student's row of `voters`, with no options yet, unless it exists.
-pub async fn insert_voter(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
+pub async fn insert_voter(pool: &PgPool, user_id: Uuid) -> sqlx::Result<()> {
     let question_seed: i64 = rand::random();
     sqlx::query!(
         "insert into voters (user_id, question_seed, question_id)
@@ -63,137 +51,118 @@ pub async fn insert_voter(connection: &mut PgConnection, user_id: Uuid) -> sqlx:
         user_id,
         question_seed,
     )
-    .execute(connection)
+    .execute(pool)
     .await?;
     Ok(())
 }
 
+/// After a cooldown, the voter is in the next round, whose polls are yet to be drawn.
 pub async fn find_voter(
     state: &AppState,
-    connection: &mut PgConnection,
     student: &VerifiedStudent,
-    now: DateTime<Utc>,
-) -> ApiResult<Option<Voter>> {
-    let row = sqlx::query!(
-        r#"select users.gender as "gender!: Gender", poll_id, question_id, question_seed, option_ids,
-               last_voted_poll_id,
-               round_number, round_question_ids, round_earned_coins, round_locked_until,
-               array(
-                   select (friend.id, friend.nickname, friend.avatar_id, friend.gender, (
-                       select count(*) from (
-                           select from votes
-                           where target_id = friend.id and visible_at > $2 and visible_at <= $3
-                           limit $5
-                       ) as recent_votes
-                   ))::poll_candidate
-                   from (
-                       select friend_id, random() as sort_key from (
-                           (select friend_id from friendships
-                            where user_id = $1 and friend_id >= $6 order by friend_id limit $7)
-                           union all
-                           (select friend_id from friendships
-                            where user_id = $1 and friend_id < $6 order by friend_id limit $7)
-                           limit $7
-                       ) as scanned
-                       order by sort_key
-                   ) as shuffled
-                   join students friend on friend.school_id = $8 and friend.id = friend_id
-                   order by sort_key
-                   limit $4
-               ) as "candidates!: Vec<Candidate>"
+) -> sqlx::Result<Option<Voter>> {
+    let mut voter = sqlx::query!(
+        r#"select gender as "gender!: Gender", question_seed, poll_id, last_voted_poll_id, question_id,
+               option_ids, round_number, round_question_ids, round_earned_coins, round_locked_until,
+               array(select friend from list_poll_options($1, $2, option_ids) as friend)
+                   as "options!: Vec<PollOption>"
            from voters
-           join users on users.id = voters.user_id
-           where voters.user_id = $1"#,
+           join users on users.id = user_id
+           where user_id = $1"#,
         student.id,
-        now - RECENT_VOTE_WINDOW,
-        now,
-        CANDIDATE_COUNT,
-        MAX_COUNTED_VOTES,
-        Uuid::new_v4(),
-        MAX_SCANNED_FRIENDS,
         student.school_id,
     )
-    .fetch_optional(&mut *connection)
-    .await?;
-    let Some(row) = row else {
-        return Ok(None);
-    };
-
-    let questions = state
-        .question_cache
-        .load_questions(connection, row.question_id)
-        .await?;
-    let question = find_question(&questions, row.question_id)
-        .context("voters.question_id is not in poll_questions")?;
-    let next_question = find_next_question(
-        &questions,
-        row.question_seed,
-        row.question_id,
-        &row.round_question_ids,
-    )
-    .context("poll_questions has too few active rows for a round")?;
-
-    Ok(Some(Voter {
+    .map(|row| Voter {
         id: student.id,
         gender: row.gender,
+        question_seed: row.question_seed,
         round: Round {
             number: row.round_number,
             question_ids: row.round_question_ids,
             earned_coins: row.round_earned_coins,
             locked_until: row.round_locked_until,
-        }
-        .advance_to(now),
-        poll_id: row.poll_id,
-        question: question.clone(),
+        },
+        poll: OpenPoll {
+            id: row.poll_id,
+            last_voted_id: row.last_voted_poll_id,
+            question_id: row.question_id,
+            options: row.options,
+        },
         option_ids: row.option_ids,
-        last_voted_poll_id: row.last_voted_poll_id,
-        next_question: next_question.clone(),
-        candidates: row.candidates,
-    }))
-}
-
-/// Loads the voter's open poll, without the options that are no longer friends.
-pub async fn load_open_poll(
-    state: &AppState,
-    connection: &mut PgConnection,
-    voter: &Voter,
-) -> sqlx::Result<IssuedPoll> {
-    let options = sqlx::query!(
-        r#"select friend_id, nickname as "nickname!", avatar_id
-           from friendships
-           join students on students.id = friend_id
-           where user_id = $1 and friend_id = any ($2)
-           order by array_position($2, friend_id)"#,
-        voter.id,
-        &voter.option_ids,
-    )
-    .map(|row| PublicProfile::new(state, row.friend_id, row.nickname, row.avatar_id))
-    .fetch_all(connection)
+    })
+    .fetch_optional(&state.pool)
     .await?;
 
-    Ok(IssuedPoll {
-        id: voter.poll_id,
-        question: voter.question.clone(),
-        options,
-    })
+    if let Some(voter) = &mut voter
+        && let Some(next_round) = voter.round.start_next_round(state.clock.now())
+    {
+        voter.round = next_round;
+        voter.option_ids.clear();
+        voter.poll.options.clear();
+    }
+    Ok(voter)
 }
 
-/// Makes `poll` the voter's open poll, unless another request has replaced `voter.poll_id`.
-pub async fn replace_open_poll(
-    connection: &mut PgConnection,
+/// A random sample of the student's friends, by nickname.
+pub async fn list_candidates(
+    state: &AppState,
+    student: &VerifiedStudent,
+) -> sqlx::Result<Vec<Candidate>> {
+    let now = state.clock.now();
+    sqlx::query_as!(
+        Candidate,
+        r#"select id as "id!", nickname as "nickname!", avatar_id, gender as "gender!: Gender", (
+               select count(*)::integer from (
+                   select from votes
+                   where target_id = friend.id and visible_at > $3 and visible_at <= $4
+                   limit $5
+               ) as recent_votes
+           ) as "recent_vote_count!"
+           from (
+               select id, nickname, avatar_id, gender from students
+               join friendships on friend_id = id
+               where user_id = $1 and school_id = $2
+               order by random()
+               limit $6
+           ) as friend
+           order by nickname"#,
+        student.id,
+        student.school_id,
+        now - RECENT_VOTE_WINDOW,
+        now,
+        MAX_COUNTED_VOTES,
+        MAX_CANDIDATE_COUNT as i64,
+    )
+    .fetch_all(&state.pool)
+    .await
+}
+
+/// Stores `voter.round` with new polls and opens the first, unless another request has replaced
+/// `voter.poll`. `option_ids` has `OPTION_COUNT` IDs per poll.
+pub async fn replace_polls(
+    pool: &PgPool,
     voter: &Voter,
-    poll: &IssuedPoll,
+    question_ids: &[i32],
+    option_ids: &[Uuid],
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "update voters set poll_id = $3, question_id = $4, option_ids = $5
+        "update voters set poll_id = gen_random_uuid(),
+             question_id = ($3::integer[])[1], upcoming_question_ids = $3[2:],
+             option_ids = ($4::uuid[])[:$5], upcoming_option_ids = $4[$5 + 1:],
+             round_number = $6, round_question_ids = $7,
+             round_earned_coins = $8, round_locked_until = $9
          where user_id = $1 and poll_id = $2",
         voter.id,
-        voter.poll_id,
-        poll.id,
-        poll.question.id,
-        &poll.list_option_ids(),
+        voter.poll.id,
+        question_ids,
+        option_ids,
+        OPTION_COUNT as i32,
+        voter.round.number,
+        &voter.round.question_ids,
+        voter.round.earned_coins,
+        voter.round.locked_until,
     )
-    .execute(connection)
+    .execute(pool)
     .await?;
     Ok(())
 }

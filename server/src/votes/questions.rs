@@ -1,14 +1,14 @@
 //! The poll questions, and the order in which a voter gets them.
 
-use std::{
-    hash::{DefaultHasher, Hash, Hasher},
-    sync::Arc,
-};
+use std::sync::Arc;
 
-use sqlx::PgConnection;
+use anyhow::Context;
+use rand::{Rng, SeedableRng, rngs::Xoshiro256PlusPlus};
+use sqlx::PgPool;
 use tokio::sync::RwLock;
 
 use super::schemas::PollQuestion;
+use crate::error::ApiResult;
 
 /// The rows of `poll_questions`, which only a migration changes.
 #[derive(Default)]
@@ -19,44 +19,54 @@ impl QuestionCache {
     /// newer release has issued a question that its migration added.
     pub(super) async fn load_questions(
         &self,
-        connection: &mut PgConnection,
+        pool: &PgPool,
         required_id: i32,
     ) -> sqlx::Result<Arc<[PollQuestion]>> {
         let mut questions = self.0.read().await.clone();
-        if find_question(&questions, required_id).is_none() {
+        if !questions.iter().any(|question| question.id == required_id) {
             questions = sqlx::query_scalar!(
                 r#"select question as "question!: PollQuestion" from poll_questions question"#
             )
-            .fetch_all(connection)
+            .fetch_all(pool)
             .await?
             .into();
             *self.0.write().await = questions.clone();
         }
         Ok(questions)
     }
-}
 
-pub fn find_question(questions: &[PollQuestion], question_id: i32) -> Option<&PollQuestion> {
-    questions.iter().find(|question| question.id == question_id)
+    pub(super) async fn load_question(
+        &self,
+        pool: &PgPool,
+        question_id: i32,
+    ) -> ApiResult<PollQuestion> {
+        let questions = self.load_questions(pool, question_id).await?;
+        let question = questions.iter().find(|question| question.id == question_id);
+        Ok(question
+            .cloned()
+            .with_context(|| format!("poll_questions has no row with id {question_id}"))?)
+    }
 }
 
 /// The active questions form a cycle in the order of their hashes under `seed`, so none repeats
-/// before all others were shown. Returns the first after `current_id` that is not in `answered_ids`.
-pub fn find_next_question<'a>(
-    questions: &'a [PollQuestion],
+/// before all others were shown. Returns that cycle from `first_id` on, without `answered_ids`.
+pub fn order_questions(
+    questions: &[PollQuestion],
     seed: i64,
-    current_id: i32,
+    first_id: i32,
     answered_ids: &[i32],
-) -> Option<&'a PollQuestion> {
-    let start_hash = hash_question_id(seed, current_id).wrapping_add(1);
-    questions
+) -> Vec<i32> {
+    let mut question_ids: Vec<i32> = questions
         .iter()
         .filter(|question| question.active && !answered_ids.contains(&question.id))
-        .min_by_key(|question| hash_question_id(seed, question.id).wrapping_sub(start_hash))
+        .map(|question| question.id)
+        .collect();
+    let first_hash = hash_question_id(seed, first_id);
+    question_ids.sort_by_cached_key(|id| hash_question_id(seed, *id).wrapping_sub(first_hash));
+    question_ids
 }
 
+/// Unlike the standard library's hasher, this algorithm is the same in every release.
 fn hash_question_id(seed: i64, question_id: i32) -> u64 {
-    let mut hasher = DefaultHasher::new();
-    (seed, question_id).hash(&mut hasher);
-    hasher.finish()
+    Xoshiro256PlusPlus::seed_from_u64(seed as u64 ^ question_id as u64).next_u64()
 }

@@ -5,7 +5,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use super::schemas::VoteCooldown;
 
 pub const ROUND_SIZE: usize = 12;
-const COOLDOWN: TimeDelta = TimeDelta::minutes(60);
+pub const COOLDOWN: TimeDelta = TimeDelta::minutes(60);
 const COINS_PER_VOTE: i32 = 5;
 const PRIME_COIN_MULTIPLIER: i32 = 2;
 
@@ -27,26 +27,12 @@ pub struct Round {
 }
 
 impl Round {
-    /// Returns the next round if the cooldown has ended by `now`, and this round otherwise.
-    pub fn advance_to(self, now: DateTime<Utc>) -> Self {
-        if self
-            .locked_until
-            .is_some_and(|locked_until| locked_until <= now)
-        {
-            return Self {
-                number: self.number + 1,
-                ..Self::default()
-            };
-        }
-        self
-    }
-
-    pub fn add_vote(&mut self, question_id: i32, coin_amount: i32, now: DateTime<Utc>) {
-        self.question_ids.push(question_id);
-        self.earned_coins += coin_amount;
-        if self.question_ids.len() == ROUND_SIZE {
-            self.locked_until = Some(now + COOLDOWN);
-        }
+    /// Returns `None` until the cooldown has ended.
+    pub fn start_next_round(&self, now: DateTime<Utc>) -> Option<Self> {
+        (self.locked_until? <= now).then(|| Self {
+            number: self.number + 1,
+            ..Self::default()
+        })
     }
 
     pub fn get_cooldown(&self, now: DateTime<Utc>) -> Option<VoteCooldown> {

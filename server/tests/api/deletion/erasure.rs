@@ -43,6 +43,7 @@ async fn column_search_finds_references_without_a_foreign_key(pool: PgPool) {
         "report_cases.target_id",
         "reports.target_id",
         "voters.option_ids",
+        "voters.upcoming_option_ids",
         "votes.option_ids",
     ] {
         assert!(columns.contains(&expected_column.into()), "{columns:?}");

@@ -83,6 +83,7 @@ async fn only_notifications_older_than_30_days_are_deleted(pool: PgPool) {
         list_field(&student, "/notifications", "kind").await,
         json!(["report_removed"])
     );
+    assert_eq!(app.count_rows("notifications").await, 1);
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]

@@ -2,6 +2,7 @@
 
 mod anonymity;
 mod casting;
+mod concurrency;
 pub mod helpers;
 mod polls;
 mod questions;

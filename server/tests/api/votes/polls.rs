@@ -7,7 +7,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::helpers::{
-    create_friends, create_voter, get_coins, list_option_ids, shuffle_poll, skip_poll,
+    create_friends, create_voter, get_coins, list_option_ids, post_vote, shuffle_poll, skip_poll,
 };
 use crate::support::{MIGRATOR, ResponseExt, TestApp};
 
@@ -101,6 +101,23 @@ async fn former_friend_is_replaced_in_the_open_poll(pool: PgPool) {
     let option_ids = list_option_ids(&voter.get_json("/votes/next").await);
     assert_eq!(option_ids.len(), 4);
     assert!(!option_ids.contains(&friends[0].id));
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn friends_added_during_a_round_appear_in_its_later_polls(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (voter, _) = create_voter(&app, 4).await;
+    let mut poll = voter.get_json("/votes/next").await;
+    create_friends(&app, &voter, 20).await;
+    let mut shown_ids = HashSet::new();
+
+    for _ in 0..3 {
+        let response = post_vote(&voter, &poll, list_option_ids(&poll)[0]).await;
+        poll = response.expect_json()["next"].take();
+        shown_ids.extend(list_option_ids(&poll));
+    }
+
+    assert!(shown_ids.len() > 4);
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
