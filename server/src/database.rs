@@ -40,7 +40,7 @@ pub struct DatabaseConfig {
     pub database_url: String,
 
     /// Maximum number of PostgreSQL connections of this process, one of which listens for events
-    #[arg(long, env, default_value_t = 16, value_parser = value_parser!(u32).range(2..))]
+    #[arg(long, env, default_value_t = 10, value_parser = value_parser!(u32).range(2..))]
     pub database_pool_size: u32,
 }
 

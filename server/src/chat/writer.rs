@@ -17,8 +17,8 @@ use crate::{
     state::AppState,
 };
 
-/// One writer fills a batch while the other commits. More writers only make the batches smaller.
-const WRITER_COUNT: usize = 2;
+/// With fewer writers, a message often waits for another's commit. With more, batches get smaller.
+const WRITER_COUNT: usize = 4;
 
 /// Partitioned by thread, so that writers never wait for each other's locks and a process
 /// publishes the messages of a thread in order.
