@@ -1,10 +1,11 @@
 -- The polls of a round are drawn together, so a vote opens the next one without a draw. Each upcoming
--- poll has one question and four options.
+-- poll has one question and four options. Without upcoming options, the next read draws them.
 alter table voters
     add column upcoming_question_ids integer[] not null default '{}',
     add column upcoming_option_ids uuid[] not null default '{}';
 
--- The next poll is then drawn again, with the new friend among the candidates.
+-- The next poll is then drawn again, with the new friend among the candidates. The open poll does
+-- not change, so `poll_id` stays.
 create function discard_upcoming_options()
 returns trigger language plpgsql as $$
 begin

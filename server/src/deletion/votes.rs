@@ -10,7 +10,7 @@ pub async fn remove_from_open_polls(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "update voters set option_ids = array_remove(option_ids, $1), upcoming_option_ids = '{}',
-             poll_id = gen_random_uuid()
+             poll_id = case when $1 = any(option_ids) then gen_random_uuid() else poll_id end
          where $1 = any(option_ids) or $1 = any(upcoming_option_ids)",
         user_id,
     )

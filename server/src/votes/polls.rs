@@ -44,7 +44,9 @@ pub async fn issue_polls(
     // The extra question opens the next round.
     question_ids.truncate(ROUND_SIZE + 1);
 
-    let option_ids = draw_round(candidates, replaced_ids, voter);
+    let mut option_ids = draw_round(candidates, replaced_ids, voter);
+    // Options without a question would repeat the last one.
+    option_ids.truncate(question_ids.len() * OPTION_COUNT);
     queries::replace_polls(&state.pool, voter, &question_ids, &option_ids).await
 }
 

@@ -4,7 +4,7 @@ use std::collections::HashSet;
 
 use futures_util::future::join_all;
 use serde_json::json;
-use sqlx::PgPool;
+use sqlx::{Executor, PgPool};
 
 use super::helpers::{
     create_friends, create_voter, get_coins, list_option_ids, post_vote, shuffle_poll, skip_poll,
@@ -192,4 +192,19 @@ async fn unverified_account_gets_no_poll(pool: PgPool) {
         .get("/votes/next")
         .await
         .assert_error(403, "not_verified");
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn vote_without_upcoming_polls_is_followed_by_a_new_draw(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (voter, friends) = create_voter(&app, 4).await;
+    let poll = voter.get_json("/votes/next").await;
+    let statement =
+        "update voters set upcoming_question_ids = default, upcoming_option_ids = default";
+    app.pool.execute(statement).await.unwrap();
+
+    let response = post_vote(&voter, &poll, friends[0].id).await.expect_json();
+
+    assert_eq!(response["next"]["kind"], "poll");
+    assert_ne!(response["next"]["question"], poll["question"]);
 }

@@ -2,11 +2,12 @@
 
 use std::collections::HashSet;
 
+use chrono::TimeDelta;
 use regex::Regex;
 use serde_json::Value;
 use sqlx::{Executor, PgPool};
 
-use super::helpers::{cast_vote, create_friends, create_voter, skip_poll};
+use super::helpers::{cast_vote, cast_votes, create_friends, create_voter, skip_poll};
 use crate::support::{MIGRATOR, ResponseExt, TestApp, TestUser};
 
 const ACTIVE_QUESTION_COUNT: usize = 15;
@@ -115,4 +116,27 @@ async fn question_that_a_newer_release_issued_is_shown(pool: PgPool) {
         voter.get_json("/votes/next").await["question"]["textEn"],
         "New?"
     );
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn next_round_continues_the_cycle(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (voter, friends) = create_voter(&app, 4).await;
+    deactivate_most_questions(&app).await;
+    let cycle = skip_questions(&voter, ACTIVE_QUESTION_COUNT).await;
+    cast_votes(&voter, &friends[0], 12).await;
+
+    app.clock.advance_by(TimeDelta::hours(1));
+
+    assert_eq!(skip_questions(&voter, 3).await, cycle[12..]);
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn question_cannot_be_deleted(pool: PgPool) {
+    let error = pool
+        .execute("delete from poll_questions")
+        .await
+        .unwrap_err();
+
+    assert!(error.to_string().contains("set active to false"));
 }
