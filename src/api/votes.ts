@@ -9,7 +9,6 @@ import {
 import { accountKeys, setCachedBalances } from './account';
 import { useApi } from './ApiContext';
 import { readData } from './client';
-import { hasErrorCode } from './errors';
 import type { Schemas } from './types';
 
 export type VotingState = Schemas['VotingState'];
@@ -53,11 +52,10 @@ export function useCastVote(
 			setCachedBalances(queryClient, { coins });
 			await setCachedVotingState(queryClient, next);
 		},
-		onError(error) {
-			if (hasErrorCode(error, 'duplicate_vote', 'poll_expired', 'round_locked', 'not_friends')) {
-				void queryClient.invalidateQueries({ queryKey: voteKeys.votingState });
-				void queryClient.invalidateQueries({ queryKey: accountKeys.me });
-			}
+		// The poll may be outdated, or the vote may have been stored before the request failed.
+		onError() {
+			void queryClient.invalidateQueries({ queryKey: voteKeys.votingState });
+			void queryClient.invalidateQueries({ queryKey: accountKeys.me });
 		},
 	});
 }

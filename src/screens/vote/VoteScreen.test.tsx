@@ -72,6 +72,17 @@ describe('a vote', () => {
 		expect(await findButton('5 coins')).toBeOnTheScreen();
 	});
 
+	test('that was stored before the server failed moves on without a retry', async () => {
+		const error = createErrorResponse(503, 'service_unavailable');
+		const { api, user } = await renderApp({ api: createApi().setReply('POST /votes', error) });
+		const option = await findButton('Jun');
+		api.setReply('GET /votes/next', nextPoll);
+
+		await user.press(option);
+
+		expect(await screen.findByText('Who is next?')).toBeOnTheScreen();
+	});
+
 	test('for a former friend reloads the options', async () => {
 		const api = createApi().setReply('POST /votes', createErrorResponse(403, 'not_friends'));
 		const { user } = await renderApp({ api });
