@@ -16,7 +16,9 @@ test('acceptance 6: with 20 coins, the class hint is refused and costs nothing',
 
 	await expect(phone.getByText('Not enough coins')).toBeVisible();
 	await expect(phone.page.getByRole('button', { name: 'Go to the Store' })).toBeVisible();
-	const { rows } = await database.query('select coins from wallets where user_id = $1', [target.id]);
+	const { rows } = await database.query('select coins from wallets where user_id = $1', [
+		target.id,
+	]);
 	expect(rows).toEqual([{ coins: 20 }]);
 });
 

@@ -16,9 +16,10 @@ test.beforeAll(async () => {
 test('every seeded balance equals the sum of its ledger rows', async ({ database }) => {
 	const { rows } = await database.query(
 		`select email from users
-		left join coin_transactions on user_id = users.id
+		join wallets on user_id = users.id
+		left join coin_transactions using (user_id)
 		where email like '%@hanbit%'
-		group by users.id
+		group by email, coins, prime_coins
 		having coins <> coalesce(sum(amount) filter (where currency = 'coin'), 0)
 			or prime_coins <> coalesce(sum(amount) filter (where currency = 'prime'), 0)`,
 	);
