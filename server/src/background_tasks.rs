@@ -7,12 +7,13 @@ use tokio_util::{sync::CancellationToken, task::AbortOnDropHandle};
 use crate::{
     auth::run_session_reader,
     chat::{prune_rate_limiter, spawn_message_writers},
+    page_reader::PageReader,
     realtime::Relay,
     state::AppState,
     votes::spawn_vote_writers,
 };
 
-/// The session reader, the vote and message writers, and the relay. Dropping this aborts them.
+/// The workers of the batch queues, and the relay. Dropping this aborts them.
 pub struct BackgroundTasks {
     state: AppState,
     notifier: AbortOnDropHandle<()>,
@@ -32,6 +33,9 @@ impl BackgroundTasks {
         other_tasks.spawn(relay.clone().run_listener(listener));
         other_tasks.spawn(prune_rate_limiter(state.clone()));
         other_tasks.spawn(run_session_reader(state.clone()));
+        PageReader::spawn_workers(state, &mut other_tasks, |state| &state.inbox_reader);
+        PageReader::spawn_workers(state, &mut other_tasks, |state| &state.ask_feed_reader);
+        PageReader::spawn_workers(state, &mut other_tasks, |state| &state.post_feed_reader);
         spawn_vote_writers(state, &mut other_tasks);
         spawn_message_writers(state, &mut other_tasks);
 

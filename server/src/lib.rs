@@ -37,6 +37,7 @@ pub mod monitoring;
 mod mutes;
 pub mod notifications;
 pub mod openapi;
+mod page_reader;
 pub mod pagination;
 pub mod passkeys;
 mod profile;

@@ -9,18 +9,22 @@ use tokio_util::sync::CancellationToken;
 use webauthn_rs::Webauthn;
 
 use crate::{
+    asks::{ASK_FEED_QUERY, FriendAskRow},
     auth::{SessionQueue, tokens::TokenCodec},
     billing::receipts::ReceiptVerifier,
+    board::{POST_FEED_QUERY, VisiblePost},
     chat::{MessageQueue, MessageRateLimiter},
     clock::Clock,
     config::Config,
+    inbox::{INBOX_QUERY, StoredVote},
     keyed_hash::KeyedHasher,
     mail::Mailer,
+    page_reader::PageReader,
     passkeys::relying_party::build_relying_party,
     realtime::Hub,
     text_filter::TextFilter,
     uploads::processor::PhotoProcessor,
-    votes::{QuestionCache, VoteQueue},
+    votes::{QuestionCache, VOTE_WRITER_COUNT, VoteQueue},
 };
 
 const MIN_SECRET_BYTES: usize = 32;
@@ -52,6 +56,9 @@ pub struct SharedState {
     pub text_filter: TextFilter,
     pub question_cache: QuestionCache,
     pub vote_queue: VoteQueue,
+    pub(crate) inbox_reader: PageReader<StoredVote>,
+    pub(crate) ask_feed_reader: PageReader<FriendAskRow>,
+    pub(crate) post_feed_reader: PageReader<VisiblePost>,
     pub hub: Hub,
     pub message_queue: MessageQueue,
     pub message_rate_limiter: MessageRateLimiter,
@@ -74,12 +81,15 @@ impl AppState {
             photo_processor: PhotoProcessor::default(),
             hasher: KeyedHasher::new(&config.jwt_secret),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
-            session_queue: SessionQueue::default(),
+            session_queue: SessionQueue::new(1),
             receipt_verifier: ReceiptVerifier::new(config.billing_public_key.as_deref())?,
             relying_party: build_relying_party(&config)?,
             text_filter: TextFilter::load(config.text_filter_file.as_deref())?,
             question_cache: QuestionCache::default(),
-            vote_queue: VoteQueue::default(),
+            vote_queue: VoteQueue::new(VOTE_WRITER_COUNT),
+            inbox_reader: PageReader::new(INBOX_QUERY),
+            ask_feed_reader: PageReader::new(ASK_FEED_QUERY),
+            post_feed_reader: PageReader::new(POST_FEED_QUERY),
             hub: Hub::default(),
             message_queue: MessageQueue::default(),
             message_rate_limiter: MessageRateLimiter::new(

@@ -117,7 +117,10 @@ pub async fn list_friend_asks(
     student: VerifiedStudent,
     Query(query): Query<PageQuery>,
 ) -> ApiResult<Json<Page<FriendAsk>>> {
-    let asks = queries::list_friend_asks(&state.pool, student.id, query.get_upper_bound()).await?;
+    let asks = state
+        .ask_feed_reader
+        .load_rows(student.id, query.get_upper_bound())
+        .await?;
     let page = Page::from_rows(asks, |ask| Cursor::new(ask.created_at, ask.id));
     Ok(Json(page.map(|ask| FriendAsk::new(&state, ask))))
 }

@@ -6,6 +6,7 @@ mod schemas;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
+pub use self::queries::{ASK_FEED_QUERY, FriendAskRow};
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

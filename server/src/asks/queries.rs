@@ -22,6 +22,7 @@ pub struct OwnAskRow {
     pub created_at: DateTime<Utc>,
 }
 
+#[derive(sqlx::FromRow)]
 pub struct FriendAskRow {
     pub id: Uuid,
     pub text: String,
@@ -89,28 +90,11 @@ pub async fn insert_recipients(
     .await
 }
 
-pub async fn list_friend_asks(
-    pool: &PgPool,
-    viewer_id: Uuid,
-    upper_bound: Cursor,
-) -> sqlx::Result<Vec<FriendAskRow>> {
-    sqlx::query_as!(
-        FriendAskRow,
-        r#"select id as "id!", text as "text!", color as "color!: CardColor",
-               owner_id as "owner_id!", owner_nickname as "owner_nickname!", owner_avatar_id,
-               own_answer_text, created_at as "created_at!"
-           from find_visible_asks($1)
-           where (created_at, id) < ($2, $3)
-           order by created_at desc, id desc
-           limit $4"#,
-        viewer_id,
-        upper_bound.timestamp,
-        upper_bound.id,
-        FETCH_LIMIT,
-    )
-    .fetch_all(pool)
-    .await
-}
+/// The page query of `AppState::ask_feed_reader`.
+pub const ASK_FEED_QUERY: &str = "
+    select * from find_visible_asks(viewer_id)
+    where (created_at, id) < (bound_timestamp, bound_id)
+    order by created_at desc, id desc";
 
 pub async fn find_friend_ask(
     pool: &PgPool,

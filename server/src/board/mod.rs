@@ -12,7 +12,9 @@ mod queries;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use self::queries::check_anonymity_allowed;
-pub use self::queries::lock_parent_posts;
+pub use self::{
+    feed::queries::POST_FEED_QUERY, posts::queries::VisiblePost, queries::lock_parent_posts,
+};
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

@@ -1,7 +1,7 @@
 //! Group commit: a writer stores all its waiting messages in one statement, then acknowledges and
 //! publishes them.
 
-use std::slice;
+use std::{array, slice};
 
 use metrics::counter;
 use tokio::task::JoinSet;
@@ -18,13 +18,20 @@ use crate::{
 };
 
 /// With fewer writers, a message often waits for another's commit. With more, batches get smaller.
-const WRITER_COUNT: usize = 4;
+const WRITER_COUNT: usize = 3;
 
 /// Partitioned by thread, so that writers never wait for each other's locks and a process
 /// publishes the messages of a thread in order.
-#[derive(Default)]
 pub struct MessageQueue {
     partitions: [BatchQueue<NewMessage, AppendResult>; WRITER_COUNT],
+}
+
+impl Default for MessageQueue {
+    fn default() -> Self {
+        Self {
+            partitions: array::from_fn(|_| BatchQueue::new(1)),
+        }
+    }
 }
 
 impl MessageQueue {

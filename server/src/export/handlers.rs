@@ -50,7 +50,7 @@ pub async fn export_own_data(
     Ok(Json(DataExport {
         exported_at: now,
         account: load_me(&state, user.id).await?,
-        received_votes: votes.into_iter().map(ReceivedVote::from).collect(),
+        received_votes: ReceivedVote::load_all(&state, votes).await?,
         photos: photo_ids
             .into_iter()
             .map(|photo_id| Photo::new(&state, photo_id))

@@ -5,7 +5,7 @@ use serde_json::Value;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::{inbox::StoredVote, students::Gender, votes::schemas::PollQuestion};
+use crate::{inbox::StoredVote, students::Gender};
 
 pub async fn load_records(pool: &PgPool, user_id: Uuid, now: DateTime<Utc>) -> sqlx::Result<Value> {
     sqlx::query_file_scalar!("src/export/records.sql", user_id, now)
@@ -20,13 +20,12 @@ pub async fn list_received_votes(
 ) -> sqlx::Result<Vec<StoredVote>> {
     sqlx::query_as!(
         StoredVote,
-        r#"select votes.id, question as "question!: PollQuestion", visible_at, is_read,
+        r#"select id, question_id, visible_at, is_read,
                voter_gender as "voter_gender: Gender", voter_grade, voter_class_no, voter_nickname,
                class_hint_open, letter_reveal_count
            from votes
-           join poll_questions question on question.id = question_id
            where target_id = $1 and visible_at <= $2
-           order by visible_at, votes.id"#,
+           order by visible_at, id"#,
         user_id,
         now,
     )

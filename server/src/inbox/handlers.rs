@@ -29,12 +29,14 @@ pub async fn list_received_votes(
     student: VerifiedStudent,
     Query(query): Query<PageQuery>,
 ) -> ApiResult<Json<Page<ReceivedVote>>> {
-    let now = state.clock.now();
-    let votes =
-        queries::list_delivered_votes(&state.pool, student.id, query.get_upper_bound(), now)
-            .await?;
-    let page = Page::from_rows(votes, |vote| Cursor::new(vote.visible_at, vote.id));
-    Ok(Json(page.map(ReceivedVote::from)))
+    let votes = state
+        .inbox_reader
+        .load_rows(student.id, query.get_upper_bound())
+        .await?;
+    let votes = ReceivedVote::load_all(&state, votes).await?;
+    Ok(Json(Page::from_rows(votes, |vote| {
+        Cursor::new(vote.visible_at, vote.id)
+    })))
 }
 
 /// Sums up the votes that the caller received in the last 7 days.
@@ -73,7 +75,7 @@ pub async fn get_received_vote(
     let vote = queries::find_delivered_vote(&state.pool, student.id, vote_id, state.clock.now())
         .await?
         .ok_or(ErrorCode::NotFound)?;
-    Ok(Json(vote.into()))
+    Ok(Json(ReceivedVote::load(&state, vote).await?))
 }
 
 /// Marks a received vote and its notification read. The voter is not told.
@@ -160,7 +162,7 @@ async fn buy_hint(
     }
     transaction.commit().await?;
     Ok(Json(VoteHintPurchase {
-        vote: vote.into(),
+        vote: ReceivedVote::load(state, vote).await?,
         coins,
     }))
 }

@@ -4,7 +4,7 @@ use unicode_segmentation::UnicodeSegmentation;
 
 use super::{
     queries::StoredVote,
-    schemas::{ClassHint, NicknameHint, ReceivedVote, VoteHintStatus, VoteHints},
+    schemas::{ClassHint, NicknameHint, VoteHintStatus, VoteHints},
 };
 use crate::{coins::ledger::CoinReason, error::ErrorCode};
 
@@ -98,19 +98,10 @@ fn build_nickname_hint(vote: &StoredVote) -> NicknameHint {
     }
 }
 
-impl From<StoredVote> for ReceivedVote {
-    fn from(vote: StoredVote) -> Self {
-        Self {
-            hints: VoteHints {
-                grade: vote.voter_grade,
-                class: build_class_hint(&vote),
-                nickname: build_nickname_hint(&vote),
-            },
-            id: vote.id,
-            question: vote.question,
-            voter_gender: vote.voter_gender,
-            is_read: vote.is_read,
-            visible_at: vote.visible_at,
-        }
+pub fn build_hints(vote: &StoredVote) -> VoteHints {
+    VoteHints {
+        grade: vote.voter_grade,
+        class: build_class_hint(vote),
+        nickname: build_nickname_hint(vote),
     }
 }

@@ -8,7 +8,10 @@ mod schemas;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-pub use self::{queries::StoredVote, schemas::ReceivedVote};
+pub use self::{
+    queries::{INBOX_QUERY, StoredVote},
+    schemas::ReceivedVote,
+};
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

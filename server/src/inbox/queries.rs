@@ -6,15 +6,15 @@ use uuid::Uuid;
 
 use super::schemas::InboxSummary;
 use crate::{
-    pagination::{Cursor, FETCH_LIMIT},
     students::Gender,
     votes::{RECENT_VOTE_WINDOW, schemas::PollQuestion},
 };
 
 /// Holds the whole snapshot of the voter, bought or not, so it must never derive `Serialize`.
+#[derive(sqlx::FromRow)]
 pub struct StoredVote {
     pub id: Uuid,
-    pub question: PollQuestion,
+    pub question_id: i32,
     pub voter_gender: Gender,
     pub voter_grade: Option<i16>,
     pub voter_class_no: Option<i16>,
@@ -25,31 +25,14 @@ pub struct StoredVote {
     pub visible_at: DateTime<Utc>,
 }
 
-pub async fn list_delivered_votes(
-    pool: &PgPool,
-    target_id: Uuid,
-    upper_bound: Cursor,
-    now: DateTime<Utc>,
-) -> sqlx::Result<Vec<StoredVote>> {
-    sqlx::query_as!(
-        StoredVote,
-        r#"select id, voter_gender as "voter_gender: Gender", voter_grade, voter_class_no,
-               voter_nickname, is_read, class_hint_open, letter_reveal_count, visible_at,
-               (select question from poll_questions question where id = question_id)
-                   as "question!: PollQuestion"
-           from votes
-           where target_id = $1 and visible_at <= $2 and (visible_at, id) < ($3, $4)
-           order by visible_at desc, id desc
-           limit $5"#,
-        target_id,
-        now,
-        upper_bound.timestamp,
-        upper_bound.id,
-        FETCH_LIMIT,
-    )
-    .fetch_all(pool)
-    .await
-}
+/// The page query of `AppState::inbox_reader`.
+pub const INBOX_QUERY: &str = "
+    select id, question_id, voter_gender, voter_grade, voter_class_no, voter_nickname, is_read,
+        class_hint_open, letter_reveal_count, visible_at
+    from votes
+    where target_id = viewer_id and visible_at <= viewed_at
+        and (visible_at, id) < (bound_timestamp, bound_id)
+    order by visible_at desc, id desc";
 
 pub async fn find_delivered_vote(
     executor: impl PgExecutor<'_>,
@@ -59,12 +42,10 @@ pub async fn find_delivered_vote(
 ) -> sqlx::Result<Option<StoredVote>> {
     sqlx::query_as!(
         StoredVote,
-        r#"select votes.id, voter_gender as "voter_gender: Gender", voter_grade, voter_class_no,
-               voter_nickname, is_read, class_hint_open, letter_reveal_count, visible_at,
-               question as "question!: PollQuestion"
+        r#"select id, question_id, voter_gender as "voter_gender: Gender", voter_grade, voter_class_no,
+               voter_nickname, is_read, class_hint_open, letter_reveal_count, visible_at
            from votes
-           join poll_questions question on question.id = question_id
-           where votes.id = $1 and target_id = $2 and visible_at <= $3"#,
+           where id = $1 and target_id = $2 and visible_at <= $3"#,
         vote_id,
         target_id,
         now,

@@ -5,7 +5,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{students::Gender, votes::schemas::PollQuestion};
+use super::{hints::build_hints, queries::StoredVote};
+use crate::{error::ApiResult, state::AppState, students::Gender, votes::schemas::PollQuestion};
 
 /// A vote as its target sees it.
 #[derive(Serialize, ToSchema)]
@@ -18,6 +19,30 @@ pub struct ReceivedVote {
     /// The end of the delivery interval in which the vote was cast.
     pub visible_at: DateTime<Utc>,
     pub hints: VoteHints,
+}
+
+impl ReceivedVote {
+    pub async fn load(state: &AppState, vote: StoredVote) -> ApiResult<Self> {
+        Ok(Self {
+            id: vote.id,
+            question: state
+                .question_cache
+                .load_question(&state.pool, vote.question_id)
+                .await?,
+            voter_gender: vote.voter_gender,
+            is_read: vote.is_read,
+            visible_at: vote.visible_at,
+            hints: build_hints(&vote),
+        })
+    }
+
+    pub async fn load_all(state: &AppState, votes: Vec<StoredVote>) -> ApiResult<Vec<Self>> {
+        let mut received_votes = Vec::with_capacity(votes.len());
+        for vote in votes {
+            received_votes.push(Self::load(state, vote).await?);
+        }
+        Ok(received_votes)
+    }
 }
 
 #[derive(Serialize, ToSchema)]

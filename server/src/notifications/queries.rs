@@ -7,23 +7,21 @@ use uuid::Uuid;
 use super::{create::NotificationKind, schemas::Notification};
 use crate::{
     card_color::CardColor,
+    error::ApiResult,
     pagination::{Cursor, FETCH_LIMIT},
     state::AppState,
     students::PublicProfile,
-    votes::schemas::PollQuestion,
 };
 
 pub async fn list_visible_notifications(
     state: &AppState,
     user_id: Uuid,
     upper_bound: Cursor,
-) -> sqlx::Result<Vec<Notification>> {
-    sqlx::query!(
+) -> ApiResult<Vec<Notification>> {
+    let rows = sqlx::query!(
         r#"select id as "id!", kind as "kind!: NotificationKind", is_read as "is_read!",
-               visible_at as "visible_at!", item_id, item_text,
-               color as "color: CardColor", actor_id, actor_nickname, actor_avatar_id,
-               (select question from poll_questions question where id = question_id)
-                   as "question: PollQuestion"
+               visible_at as "visible_at!", item_id, item_text, question_id,
+               color as "color: CardColor", actor_id, actor_nickname, actor_avatar_id
            from list_notifications($1, $2) as notification, find_notification_content(notification, $2)
            where (visible_at, id) < ($3, $4)
            order by visible_at desc, id desc
@@ -34,24 +32,33 @@ pub async fn list_visible_notifications(
         upper_bound.id,
         FETCH_LIMIT,
     )
-    .map(|row| Notification {
-        id: row.id,
-        kind: row.kind,
-        is_read: row.is_read,
-        visible_at: row.visible_at,
-        item_id: row.item_id,
-        item_text: row.item_text,
-        color: row.color,
-        question: row.question,
-        actor: PublicProfile::from_nullable_columns(
-            state,
-            row.actor_id,
-            row.actor_nickname,
-            row.actor_avatar_id,
-        ),
-    })
     .fetch_all(&state.pool)
-    .await
+    .await?;
+
+    let mut notifications = Vec::with_capacity(rows.len());
+    for row in rows {
+        let question = match row.question_id {
+            Some(id) => Some(state.question_cache.load_question(&state.pool, id).await?),
+            None => None,
+        };
+        notifications.push(Notification {
+            id: row.id,
+            kind: row.kind,
+            is_read: row.is_read,
+            visible_at: row.visible_at,
+            item_id: row.item_id,
+            item_text: row.item_text,
+            color: row.color,
+            question,
+            actor: PublicProfile::from_nullable_columns(
+                state,
+                row.actor_id,
+                row.actor_nickname,
+                row.actor_avatar_id,
+            ),
+        });
+    }
+    Ok(notifications)
 }
 
 pub async fn mark_read_until(

@@ -14,7 +14,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use self::{
     questions::QuestionCache,
-    writer::{VoteQueue, spawn_vote_writers},
+    writer::{VOTE_WRITER_COUNT, VoteQueue, spawn_vote_writers},
 };
 use crate::state::AppState;
 

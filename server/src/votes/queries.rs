@@ -1,4 +1,4 @@
-//! SQL for polls. `writer` has the statement that stores votes.
+//! SQL for polls. The SQL function `store_votes` stores the votes.
 
 use sqlx::PgPool;
 use uuid::Uuid;

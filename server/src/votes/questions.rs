@@ -1,6 +1,6 @@
 //! The poll questions, and the order in which a voter gets them.
 
-use std::sync::Arc;
+use std::{collections::BTreeMap, sync::Arc};
 
 use anyhow::Context;
 use rand::{Rng, SeedableRng, rngs::Xoshiro256PlusPlus};
@@ -10,9 +10,11 @@ use tokio::sync::RwLock;
 use super::schemas::PollQuestion;
 use crate::error::ApiResult;
 
+type QuestionsById = BTreeMap<i32, PollQuestion>;
+
 /// The rows of `poll_questions`, which only a migration changes.
 #[derive(Default)]
-pub struct QuestionCache(RwLock<Arc<[PollQuestion]>>);
+pub struct QuestionCache(RwLock<Arc<QuestionsById>>);
 
 impl QuestionCache {
     /// Reads the table if `required_id` is not cached: at the first call, and when the process of a
@@ -21,28 +23,24 @@ impl QuestionCache {
         &self,
         pool: &PgPool,
         required_id: i32,
-    ) -> sqlx::Result<Arc<[PollQuestion]>> {
+    ) -> sqlx::Result<Arc<QuestionsById>> {
         let mut questions = self.0.read().await.clone();
-        if !questions.iter().any(|question| question.id == required_id) {
-            questions = sqlx::query_scalar!(
+        if !questions.contains_key(&required_id) {
+            let rows = sqlx::query_scalar!(
                 r#"select question as "question!: PollQuestion" from poll_questions question"#
             )
             .fetch_all(pool)
-            .await?
-            .into();
+            .await?;
+            questions = Arc::new(rows.into_iter().map(|row| (row.id, row)).collect());
             *self.0.write().await = questions.clone();
         }
         Ok(questions)
     }
 
-    pub(super) async fn load_question(
-        &self,
-        pool: &PgPool,
-        question_id: i32,
-    ) -> ApiResult<PollQuestion> {
+    pub async fn load_question(&self, pool: &PgPool, question_id: i32) -> ApiResult<PollQuestion> {
         let questions = self.load_questions(pool, question_id).await?;
-        let question = questions.iter().find(|question| question.id == question_id);
-        Ok(question
+        Ok(questions
+            .get(&question_id)
             .cloned()
             .with_context(|| format!("poll_questions has no row with id {question_id}"))?)
     }
@@ -51,13 +49,13 @@ impl QuestionCache {
 /// The active questions form a cycle in the order of their hashes under `seed`, so none repeats
 /// before all others were shown. Returns that cycle from `first_id` on, without `answered_ids`.
 pub fn order_questions(
-    questions: &[PollQuestion],
+    questions: &QuestionsById,
     seed: i64,
     first_id: i32,
     answered_ids: &[i32],
 ) -> Vec<i32> {
     let mut question_ids: Vec<i32> = questions
-        .iter()
+        .values()
         .filter(|question| question.active && !answered_ids.contains(&question.id))
         .map(|question| question.id)
         .collect();

@@ -1,4 +1,4 @@
-//! Group commit: a writer checks and stores all waiting votes in one statement.
+//! Group commit: a writer checks and stores several waiting votes in one statement.
 
 use tokio::task::JoinSet;
 use uuid::Uuid;
@@ -17,7 +17,7 @@ use crate::{
 };
 
 /// More writers use more of PostgreSQL's cores, but make the batches smaller.
-const WRITER_COUNT: usize = 4;
+pub const VOTE_WRITER_COUNT: usize = 4;
 
 pub struct NewVote {
     pub voter_id: Uuid,
@@ -37,7 +37,7 @@ pub struct StoredVote {
 pub type VoteQueue = BatchQueue<NewVote, ApiResult<Option<StoredVote>>>;
 
 pub fn spawn_vote_writers(state: &AppState, tasks: &mut JoinSet<()>) {
-    for _ in 0..WRITER_COUNT {
+    for _ in 0..VOTE_WRITER_COUNT {
         tasks.spawn(run_writer(state.clone()));
     }
 }
@@ -50,8 +50,13 @@ async fn run_writer(state: AppState) {
 
 async fn store_votes(state: &AppState, votes: Vec<NewVote>) -> ApiResult<Vec<Option<StoredVote>>> {
     let now = state.clock.now();
-    let rows = sqlx::query_file!(
-        "src/votes/store_votes.sql",
+    let rows = sqlx::query!(
+        r#"select batch_index as "batch_index!", coins as "coins!", voted_poll_id,
+               next_poll_id as "next_poll_id!", next_question_id as "next_question_id!",
+               next_options as "next_options!: Vec<PollOption>", round_number as "round_number!",
+               round_question_ids as "round_question_ids!", round_earned_coins as "round_earned_coins!",
+               round_locked_until
+           from store_votes($1, $2, $3, $4, $5, $6, $7, $8, $9)"#,
         &collect_column(&votes, |vote| vote.voter_id),
         &collect_column(&votes, |vote| vote.poll_id),
         &collect_column(&votes, |vote| vote.target_id),
@@ -77,7 +82,7 @@ async fn store_votes(state: &AppState, votes: Vec<NewVote>) -> ApiResult<Vec<Opt
             },
             next_poll: OpenPoll {
                 id: row.next_poll_id,
-                last_voted_id: row.poll_id,
+                last_voted_id: row.voted_poll_id,
                 question_id: row.next_question_id,
                 options: row.next_options,
             },

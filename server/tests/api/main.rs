@@ -19,6 +19,7 @@ mod migrations;
 mod moderation;
 mod notifications;
 mod operations;
+mod page_batches;
 mod passkeys;
 mod profile;
 mod realtime;

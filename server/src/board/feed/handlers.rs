@@ -34,7 +34,12 @@ pub async fn list_posts(
         Some(category) => {
             queries::list_category_posts(&state.pool, viewer.id, category, upper_bound).await?
         }
-        None => queries::list_all_posts(&state.pool, viewer.id, upper_bound).await?,
+        None => {
+            state
+                .post_feed_reader
+                .load_rows(viewer.id, upper_bound)
+                .await?
+        }
     };
     Ok(Json(build_page(&state, posts)))
 }

@@ -1,5 +1,5 @@
 //! Lists of posts: the feed, the caller's own posts, search results and upcoming dates.
 
 pub mod handlers;
-mod queries;
+pub mod queries;
 mod schemas;

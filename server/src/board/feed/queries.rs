@@ -13,24 +13,11 @@ use crate::{
     pagination::{Cursor, FETCH_LIMIT},
 };
 
-pub async fn list_all_posts(
-    pool: &PgPool,
-    viewer_id: Uuid,
-    upper_bound: Cursor,
-) -> sqlx::Result<Vec<VisiblePost>> {
-    sqlx::query_as_unchecked!(
-        VisiblePost,
-        "select * from find_visible_posts($1)
-         where (created_at, id) < ($2, $3)
-         order by created_at desc, id desc limit $4",
-        viewer_id,
-        upper_bound.timestamp,
-        upper_bound.id,
-        FETCH_LIMIT,
-    )
-    .fetch_all(pool)
-    .await
-}
+/// The page query of `AppState::post_feed_reader`.
+pub const POST_FEED_QUERY: &str = "
+    select * from find_visible_posts(viewer_id)
+    where (created_at, id) < (bound_timestamp, bound_id)
+    order by created_at desc, id desc";
 
 pub async fn list_category_posts(
     pool: &PgPool,

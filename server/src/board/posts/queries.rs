@@ -10,7 +10,7 @@ use crate::{
     error::{ApiResult, ErrorCode},
 };
 
-#[derive(sqlx::Type)]
+#[derive(sqlx::FromRow, sqlx::Type)]
 #[sqlx(type_name = "visible_post")]
 pub struct VisiblePost {
     pub id: Uuid,
