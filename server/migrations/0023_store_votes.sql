@@ -13,8 +13,9 @@ create function store_votes(
 ) language plpgsql as $$
 #variable_conflict use_column
 begin
-    -- A block locks both accounts in the same order. Either it waits and then deletes the vote, or the
-    -- next statement, which takes a new snapshot, finds no friendship.
+    -- Either a concurrent block waits for this lock and then deletes the vote, or the next statement,
+    -- which takes a new snapshot, finds no friendship. The order prevents a deadlock with a block or
+    -- another batch.
     perform from users where id = any (voter_ids) order by id for no key update;
 
     return query

@@ -14,7 +14,7 @@ use crate::{
     state::AppState,
 };
 
-/// Leaves part of the default pool to other statements.
+/// The most connections that one reader takes from the pool.
 const WORKER_COUNT: usize = 6;
 
 struct PageRequest {
@@ -39,7 +39,7 @@ where
     Row: for<'row> FromRow<'row, PgRow> + Send + Unpin + 'static,
 {
     /// `page_query` selects the rows of one page in order, without a limit. It can refer to
-    /// `viewer_id`, `viewed_at`, `bound_timestamp` and `bound_id`.
+    /// `request.viewer_id`, `request.bound_timestamp`, `request.bound_id` and `batch.viewed_at`.
     pub fn new(page_query: &'static str) -> Self {
         // A lateral subquery is always the inner side of a nested loop, which keeps its order.
         let statement = format!(

@@ -92,8 +92,8 @@ pub async fn insert_recipients(
 
 /// The page query of `AppState::ask_feed_reader`.
 pub const ASK_FEED_QUERY: &str = "
-    select * from find_visible_asks(viewer_id)
-    where (created_at, id) < (bound_timestamp, bound_id)
+    select * from find_visible_asks(request.viewer_id)
+    where (created_at, id) < (request.bound_timestamp, request.bound_id)
     order by created_at desc, id desc";
 
 pub async fn find_friend_ask(

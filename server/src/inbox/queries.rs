@@ -30,8 +30,8 @@ pub const INBOX_QUERY: &str = "
     select id, question_id, voter_gender, voter_grade, voter_class_no, voter_nickname, is_read,
         class_hint_open, letter_reveal_count, visible_at
     from votes
-    where target_id = viewer_id and visible_at <= viewed_at
-        and (visible_at, id) < (bound_timestamp, bound_id)
+    where target_id = request.viewer_id and visible_at <= batch.viewed_at
+        and (visible_at, id) < (request.bound_timestamp, request.bound_id)
     order by visible_at desc, id desc";
 
 pub async fn find_delivered_vote(

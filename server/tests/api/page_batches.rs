@@ -10,6 +10,7 @@ use crate::{
     board::helpers::{Authorship, create_post, get_like_path, set_hidden, start_board},
     inbox::helpers::DeliveredVote,
     support::{MIGRATOR, TestApp, TestUser},
+    votes::helpers::cast_votes,
 };
 
 /// Enough for batches that mix all the requests of a test.
@@ -73,7 +74,10 @@ async fn each_request_keeps_its_own_cursor(pool: PgPool) {
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn each_viewer_gets_their_own_ask_feed(pool: PgPool) {
     let (app, owner, answerer) = start_with_friends(pool).await;
-    let other_friend = app.create_friend(&owner, "Yuna").await;
+    let other_friend = app.create_friend(&owner, "Hana").await;
+    for _ in 0..3 {
+        create_ask(&owner).await;
+    }
     let ask = create_ask(&owner).await;
     send_answer(&answerer, &ask, "Quiet but funny").await;
 
@@ -87,6 +91,8 @@ async fn each_viewer_gets_their_own_inbox(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let first_vote = DeliveredVote::create(&app).await;
     let second_vote = DeliveredVote::create_from(&app, app.create_student("Yuna").await).await;
+    cast_votes(&second_vote.voter, &second_vote.target, 3).await;
+    app.deliver_anonymous_items();
 
     let viewers = [&first_vote.target, &first_vote.voter, &second_vote.target];
 

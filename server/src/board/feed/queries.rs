@@ -15,8 +15,8 @@ use crate::{
 
 /// The page query of `AppState::post_feed_reader`.
 pub const POST_FEED_QUERY: &str = "
-    select * from find_visible_posts(viewer_id)
-    where (created_at, id) < (bound_timestamp, bound_id)
+    select * from find_visible_posts(request.viewer_id)
+    where (created_at, id) < (request.bound_timestamp, request.bound_id)
     order by created_at desc, id desc";
 
 pub async fn list_category_posts(

@@ -8,6 +8,7 @@ use clap::{Args, Command, FromArgMatches};
 use hallnote_server::{
     background_tasks::BackgroundTasks,
     config::Config,
+    database::PLANNER_SETTINGS,
     router::build_router,
     state::{AppState, Dependencies},
 };
@@ -39,6 +40,7 @@ impl TestApp {
         pool: PgPool,
         apply_overrides: impl FnOnce(&mut Config, &mut Dependencies),
     ) -> Self {
+        pool.set_connect_options((*pool.connect_options()).clone().options(PLANNER_SETTINGS));
         let clock = Arc::new(TestClock::default());
         let mailer = AsyncStubTransport::new_ok();
         let mut config = build_default_config();

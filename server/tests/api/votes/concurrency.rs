@@ -1,16 +1,21 @@
 //! Votes that arrive together and so share a batch.
 
+use std::time::Duration;
+
 use futures_util::future::join_all;
+use hallnote_server::database::lock_user;
 use serde_json::Value;
 use sqlx::PgPool;
+use tokio::time::timeout;
 
-use super::helpers::{create_friends, get_coins, post_vote};
+use super::helpers::{create_friends, create_voter, get_coins, post_vote};
 use crate::{
     blocks::helpers::block_student,
     support::{MIGRATOR, ResponseExt, TestApp, TestUser},
 };
 
 const VOTER_COUNT: i32 = 12;
+const LOCK_WAIT_TIMEOUT: Duration = Duration::from_secs(5);
 
 /// Returns a student, and friends of theirs with an open poll in which that student is an option.
 /// The friend at index `n` has `n * 100` coins.
@@ -103,4 +108,35 @@ async fn votes_in_both_directions_do_not_outlive_a_concurrent_block(pool: PgPool
     }
 
     assert_eq!(app.count_rows("votes").await, 0);
+}
+
+async fn wait_until_a_statement_is_blocked(app: &TestApp) {
+    let blocked_statements =
+        "pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+    while app.count_rows(blocked_statements).await == 0 {}
+}
+
+#[sqlx::test(migrator = "MIGRATOR")]
+async fn vote_that_waits_for_the_end_of_its_friendship_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (voter, friends) = create_voter(&app, 4).await;
+    let poll = voter.get_json("/votes/next").await;
+    let mut transaction = lock_user(&app.pool, voter.id).await.unwrap();
+    sqlx::query("delete from friendships")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+
+    let commit_after_the_vote_arrives = async {
+        timeout(LOCK_WAIT_TIMEOUT, wait_until_a_statement_is_blocked(&app))
+            .await
+            .expect("the vote did not wait for the lock on its voter");
+        transaction.commit().await.unwrap();
+    };
+    let (response, ()) = tokio::join!(
+        post_vote(&voter, &poll, friends[0].id),
+        commit_after_the_vote_arrives
+    );
+
+    response.assert_error(403, "not_friends");
 }
