@@ -6,7 +6,7 @@ use futures_util::future::join_all;
 use hallnote_server::database::lock_user;
 use serde_json::Value;
 use sqlx::PgPool;
-use tokio::time::timeout;
+use tokio::time::{sleep, timeout};
 
 use super::helpers::{create_friends, create_voter, get_coins, post_vote};
 use crate::{
@@ -16,6 +16,7 @@ use crate::{
 
 const VOTER_COUNT: i32 = 12;
 const LOCK_WAIT_TIMEOUT: Duration = Duration::from_secs(5);
+const POLL_INTERVAL: Duration = Duration::from_millis(10);
 
 /// Returns a student, and friends of theirs with an open poll in which that student is an option.
 /// The friend at index `n` has `n * 100` coins.
@@ -113,7 +114,9 @@ async fn votes_in_both_directions_do_not_outlive_a_concurrent_block(pool: PgPool
 async fn wait_until_a_statement_is_blocked(app: &TestApp) {
     let blocked_statements =
         "pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-    while app.count_rows(blocked_statements).await == 0 {}
+    while app.count_rows(blocked_statements).await == 0 {
+        sleep(POLL_INTERVAL).await;
+    }
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
