@@ -4,6 +4,7 @@ mod app;
 mod clock;
 mod fixtures;
 mod json;
+mod locks;
 mod responses;
 mod socket;
 mod text;

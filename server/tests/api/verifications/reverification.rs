@@ -4,7 +4,6 @@ use std::time::Duration;
 
 use serde_json::json;
 use sqlx::PgPool;
-use tokio::time::timeout;
 
 use super::helpers::{create_applicant, submit_id_photo, verify_by_location};
 use crate::{
@@ -20,14 +19,6 @@ async fn require_photo_verification(app: &TestApp, student: &TestUser) {
     .execute(&app.pool)
     .await
     .unwrap();
-}
-
-async fn wait_until_query_blocks(app: &TestApp) {
-    let source = "pg_stat_activity where datname = current_database() and wait_event = 'relation'";
-    let polling = async { while app.count_rows(source).await == 0 {} };
-    timeout(Duration::from_secs(30), polling)
-        .await
-        .expect("no query waited for a table lock");
 }
 
 #[sqlx::test(migrator = "MIGRATOR")]
@@ -158,7 +149,8 @@ async fn photo_requirement_during_a_location_check_refuses_it(pool: PgPool) {
         .unwrap();
 
     let (response, ()) = tokio::join!(verify_by_location(&applicant, app.school_id), async {
-        wait_until_query_blocks(&app).await;
+        app.wait_until_query_blocks("relation", Duration::from_secs(30))
+            .await;
         require_photo_verification(&app, &applicant).await;
         transaction.commit().await.unwrap();
     });

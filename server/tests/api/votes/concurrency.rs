@@ -6,7 +6,6 @@ use futures_util::future::join_all;
 use hallnote_server::database::lock_user;
 use serde_json::Value;
 use sqlx::PgPool;
-use tokio::time::{sleep, timeout};
 
 use super::helpers::{create_friends, create_voter, get_coins, post_vote};
 use crate::{
@@ -15,8 +14,6 @@ use crate::{
 };
 
 const VOTER_COUNT: i32 = 12;
-const LOCK_WAIT_TIMEOUT: Duration = Duration::from_secs(5);
-const POLL_INTERVAL: Duration = Duration::from_millis(10);
 
 /// Returns a student, and friends of theirs with an open poll in which that student is an option.
 /// The friend at index `n` has `n * 100` coins.
@@ -111,14 +108,6 @@ async fn votes_in_both_directions_do_not_outlive_a_concurrent_block(pool: PgPool
     assert_eq!(app.count_rows("votes").await, 0);
 }
 
-async fn wait_until_a_statement_is_blocked(app: &TestApp) {
-    let blocked_statements =
-        "pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-    while app.count_rows(blocked_statements).await == 0 {
-        sleep(POLL_INTERVAL).await;
-    }
-}
-
 #[sqlx::test(migrator = "MIGRATOR")]
 async fn vote_that_waits_for_the_end_of_its_friendship_is_refused(pool: PgPool) {
     let app = TestApp::new(pool).await;
@@ -131,9 +120,8 @@ async fn vote_that_waits_for_the_end_of_its_friendship_is_refused(pool: PgPool) 
         .unwrap();
 
     let commit_after_the_vote_arrives = async {
-        timeout(LOCK_WAIT_TIMEOUT, wait_until_a_statement_is_blocked(&app))
-            .await
-            .expect("the vote did not wait for the lock on its voter");
+        app.wait_until_query_blocks("transactionid", Duration::from_secs(5))
+            .await;
         transaction.commit().await.unwrap();
     };
     let (response, ()) = tokio::join!(
